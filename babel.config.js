@@ -1,0 +1,8 @@
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  plugins: [
+    ["@lingui/babel-plugin-lingui-macro", { stripMessageField: false }],
+    // Jest runs CommonJS, where `import()` is not available.
+    ...(api.env("test") ? ["dynamic-import-node"] : []),
+  ],
+});

@@ -1,0 +1,3 @@
+export function ShortcutsScreen() {
+  return null;
+}

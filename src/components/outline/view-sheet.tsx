@@ -1,0 +1,5 @@
+import type { SheetProps } from "@/stores/sheet-store";
+
+export function ViewSheet(_props: SheetProps<"view">) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SheetProps } from "@/stores/sheet-store";
+
+export function JumpSheet(_props: SheetProps<"jump">) {
+  return null;
+}

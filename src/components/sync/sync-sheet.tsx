@@ -1,0 +1,5 @@
+import type { SheetProps } from "@/stores/sheet-store";
+
+export function SyncSheet(_props: SheetProps<"sync">) {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Header, type HeaderProps } from "./header";
+import { FormScrollView } from "./keyboard";
+import { Screen } from "./screen";
+
+interface PageProps extends Partial<Omit<HeaderProps, "onBack">> {
+  /** Shows the back button. */
+  back?: boolean;
+  /** A form's width instead of the full column. */
+  narrow?: boolean;
+  children: ReactNode;
+}
+
+/** A scrolling screen of cards or fields, which keeps the focused field above the keyboard. */
+export function Page({ title, back, actions, narrow, children }: PageProps) {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen>
+      {title ? (
+        <Header
+          title={title}
+          actions={actions}
+          onBack={back ? () => navigation.goBack() : undefined}
+        />
+      ) : null}
+      <FormScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + 32 }}
+      >
+        <View
+          className={`w-full gap-5 self-center px-4 pt-2 ${narrow ? "max-w-form" : "max-w-page"}`}
+        >
+          {children}
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}
