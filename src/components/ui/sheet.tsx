@@ -92,7 +92,8 @@ function SheetLayer({ title, onClose, fill, children }: SheetProps) {
           tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[styles.passThrough, { marginTop: top + 24 }]}
-          className="w-full max-w-sheet flex-1 self-center web:outline-none"
+          // Clipped, or focusing a field as it slides in would scroll the sheet's container.
+          className="w-full max-w-sheet flex-1 self-center web:outline-none web:*:overflow-clip!"
         >
           <BottomSheet
             accessible={false}
