@@ -19,3 +19,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(44),
   };
 });
+
+// The test renderer has no native view tags, which the sheet asks of its scroll view.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
