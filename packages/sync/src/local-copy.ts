@@ -1,0 +1,142 @@
+import { makeItem } from "@nested-list-notes/outline/item";
+import { type Change, NO_CRITERIA, type Versioned } from "@nested-list-notes/outline/model";
+import type { Outline } from "@nested-list-notes/outline/outline";
+import { Overlay } from "./overlay";
+import { type DatedChange, rowsAfter, wholeGroups, withLatestValues } from "./payloads";
+import { type Gathered, mergeExtras, NO_EXTRAS, type PulledRows } from "./pulled";
+import { Queue } from "./queue";
+import type { DeviceStore, OpenedStore } from "./store/device-store";
+import type { Checkpoint } from "./store/row-store";
+import type { PendingChange } from "./wire";
+
+export interface Environment {
+  now(): number;
+  newId(): string;
+}
+
+const DEFAULTS = { item: makeItem("", {}), savedSearch: NO_CRITERIA, tag: {}, user: {} };
+
+/** An account's outline on this device: what was pulled, and the changes that lie over it. */
+export class LocalCopy {
+  readonly store: DeviceStore;
+  readonly outline: Outline;
+  readonly queue: Queue;
+  private readonly overlay: Overlay;
+  /** Change ids are this and a count, which is far quicker than a UUID for each. */
+  private readonly idPrefix: string;
+  private idCount = 0;
+
+  constructor(
+    { store, items }: OpenedStore,
+    private readonly environment: Environment,
+  ) {
+    this.store = store;
+    this.idPrefix = environment.newId();
+    this.overlay = new Overlay(store.journal.deviceId);
+    this.outline = this.overlay.outline;
+    this.queue = new Queue(store, (id) => !this.overlay.pulledItem(id));
+    this.outline.tree.put(items);
+    this.layQueue(new Map(), true);
+  }
+
+  get checkpoint(): Checkpoint {
+    return this.store.rows.checkpoint;
+  }
+
+  write(changes: readonly Change[], base = this.checkpoint.cursor): void {
+    const now = this.environment.now();
+    const pending = changes.map((change) => {
+      const current = this.currentOf(change);
+      // One more than the version in hand, so that it wins over that whatever the clocks say.
+      const updatedAt = Math.max(now, (current?.updatedAt ?? 0) + 1);
+      const payload = wholeGroups(change, current ?? DEFAULTS[change.entity], updatedAt);
+      const made = this.pending(
+        { entity: change.entity, entityId: change.entityId, payload } as DatedChange,
+        Math.min(base, this.checkpoint.cursor),
+        now,
+      );
+      this.overlay.lay(made);
+      return made;
+    });
+    this.queue.add(pending);
+    this.overlay.show();
+  }
+
+  /** Only with no change waiting, and for a pull begun after the last one was acknowledged. */
+  applyPull(pull: Gathered): void {
+    const { rows } = this.store;
+    const { refill } = this.checkpoint;
+    if (refill) {
+      for (const { item } of this.outline.tree.all()) {
+        if (!pull.rows.has(item.id)) pull.rows.set(item.id, null);
+      }
+    }
+    const before = rows.extras;
+    rows.extras = mergeExtras(refill ? NO_EXTRAS : before, pull.extras);
+    rows.add(pull.rows);
+    this.advance({
+      cursor: pull.cursor,
+      refill: false,
+      settled: this.queue.settle(),
+      syncedAt: this.environment.now(),
+    });
+    this.layQueue(pull.rows, rows.extras !== before);
+  }
+
+  advance(progress: Partial<Checkpoint>): void {
+    this.store.rows.checkpoint = { ...this.checkpoint, ...progress };
+    this.store.rowLane.request();
+  }
+
+  /** The server went back to a backup: queue all that it may have lost, then pull everything. */
+  recover(epoch: string, restoredStamp: number): void {
+    const stamp = Math.min(restoredStamp, this.checkpoint.cursor);
+    const now = this.environment.now();
+    const pulledItem = (id: string) => this.overlay.pulledItem(id);
+    const lost = rowsAfter(stamp, this.outline.tree, pulledItem, this.store.rows.extras);
+    this.queue.requeue(
+      lost.map((change) => ({ ...this.pending(change, stamp, now), recovered: true })),
+      (change) => (change.recovered ? null : { ...change, base: Math.min(change.base, stamp) }),
+    );
+    this.advance({ epoch, cursor: stamp, refill: true });
+  }
+
+  retrySetAside(): void {
+    const { tree } = this.outline;
+    const changes = withLatestValues(this.queue.takeSetAside()).map((change) => {
+      const parentId = change.entity === "item" && change.payload.parentId;
+      const payload =
+        parentId && !tree.get(parentId) ? { ...change.payload, parentId: null } : change.payload;
+      return { ...change, id: this.nextChangeId(), payload } as PendingChange;
+    });
+    this.queue.add(changes);
+    this.layQueue(new Map(), false);
+  }
+
+  discardSetAside(): void {
+    this.queue.takeSetAside();
+    this.layQueue(new Map(), false);
+  }
+
+  private layQueue(rows: PulledRows, hasNewExtras: boolean): void {
+    this.overlay.lift(rows);
+    this.overlay.liftExtras(this.store.rows.extras, hasNewExtras);
+    for (const change of this.queue.changes) if (!change.recovered) this.overlay.lay(change);
+    this.overlay.show();
+  }
+
+  private currentOf({ entity, entityId }: Change): Versioned | null | undefined {
+    if (entity === "item") return this.overlay.item(entityId);
+    if (entity === "user") return this.outline.themeChoice;
+    return (entity === "tag" ? this.outline.tags : this.outline.savedSearches).get(entityId);
+  }
+
+  private pending(change: DatedChange, base: number, createdAt: number): PendingChange {
+    const { entity, entityId, payload } = change;
+    return { id: this.nextChangeId(), entity, entityId, payload, createdAt, base } as PendingChange;
+  }
+
+  private nextChangeId(): string {
+    return `${this.idPrefix}-${(this.idCount++).toString(36)}`;
+  }
+}

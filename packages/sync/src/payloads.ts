@@ -1,0 +1,85 @@
+import {
+  type Change,
+  ITEM_GROUPS,
+  type Item,
+  SAVED_SEARCH_GROUPS,
+  type Versioned,
+} from "@nested-list-notes/outline/model";
+import type { Tree } from "@nested-list-notes/outline/tree";
+import type { PulledExtras } from "./pulled";
+import type { PendingChange } from "./wire";
+
+type Fields = Record<string, unknown>;
+export type DatedChange = Change & { payload: { updatedAt: number } };
+
+const GROUPS: Record<Change["entity"], readonly (readonly string[])[]> = {
+  item: Object.values(ITEM_GROUPS),
+  savedSearch: Object.values(SAVED_SEARCH_GROUPS),
+  tag: [["color"]],
+  user: [["theme"]],
+};
+
+/** The groups that `change` touches, with the fields that it leaves out taken from `current`. */
+export function wholeGroups(change: Change, current: object, updatedAt: number): Fields {
+  const given = change.payload as Fields;
+  const payload: Fields = { updatedAt };
+  for (const group of GROUPS[change.entity]) {
+    if (!group.some((field) => given[field] !== undefined)) continue;
+    for (const field of group) {
+      payload[field] = given[field] === undefined ? (current as Fields)[field] : given[field];
+    }
+  }
+  return payload;
+}
+
+function wholeRow(entity: Change["entity"], row: Versioned & { id: string }): DatedChange {
+  const change = { entity, entityId: row.id, payload: row } as Change;
+  return { ...change, payload: wholeGroups(change, row, row.updatedAt) } as DatedChange;
+}
+
+/** The pulled rows stamped after `stamp`, as changes that would make them again, parents first. */
+export function rowsAfter(
+  stamp: number,
+  tree: Tree,
+  pulledItem: (id: string) => Item | undefined,
+  { tags, savedSearches, user }: PulledExtras,
+): DatedChange[] {
+  const changes: DatedChange[] = [];
+  const visited = new Set<string>();
+  for (const node of tree.all()) {
+    const path: Item[] = [];
+    let item = pulledItem(node.item.id);
+    for (; item && !visited.has(item.id); item = pulledItem(item.parentId ?? "")) {
+      visited.add(item.id);
+      if (item.stamp > stamp) path.push(item);
+    }
+    for (const row of path.reverse()) {
+      const change = wholeRow("item", row);
+      if (row.conflictCopy) Object.assign(change.payload, { conflictCopy: true });
+      changes.push(change);
+    }
+  }
+  for (const tag of tags) if (tag.stamp > stamp) changes.push(wholeRow("tag", tag));
+  for (const row of savedSearches)
+    if (row.stamp > stamp) changes.push(wholeRow("savedSearch", row));
+  if (user && user.stamp > stamp) changes.push(wholeRow("user", user));
+  return changes;
+}
+
+/**
+ * Gives each change the values that later ones set, so that a fault which the user has since put
+ * right is not sent again. Positions stay: a later parent may not exist yet.
+ */
+export function withLatestValues(changes: readonly PendingChange[]): PendingChange[] {
+  const latest = new Map<string, Fields>();
+  for (const { entity, entityId, payload } of changes) {
+    const { parentId: _parent, sortKey: _key, updatedAt: _time, ...values } = payload as Fields;
+    latest.set(entity + entityId, { ...latest.get(entity + entityId), ...values });
+  }
+  return changes.map((change) => {
+    const values = latest.get(change.entity + change.entityId) as Fields;
+    const payload: Fields = { ...change.payload };
+    for (const field of Object.keys(payload)) if (field in values) payload[field] = values[field];
+    return { ...change, payload } as PendingChange;
+  });
+}

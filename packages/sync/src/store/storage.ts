@@ -1,0 +1,92 @@
+/** The part of AsyncStorage that the store uses. One `setMany` is atomic; nothing else is. */
+export interface Storage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** At three bytes a character this keeps a value under 1 MB, which Android can read back. */
+export const VALUE_CHARS = 300_000;
+/** SQLite takes at most 999 parameters in a statement. */
+const KEYS_PER_CALL = 800;
+
+/** A value is missing or unreadable, as opposed to the storage itself failing. */
+export class DamagedStoreError extends Error {}
+
+export function* slices<T>(list: readonly T[], size: number): Generator<T[]> {
+  for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
+}
+
+/** Cuts `list` into runs of at most `maxCount` entries and, unless of one entry, `maxChars`. */
+export function* runs<T>(
+  list: Iterable<T>,
+  charsOf: (entry: T) => number,
+  maxCount: number,
+  maxChars = VALUE_CHARS,
+): Generator<T[]> {
+  let run: T[] = [];
+  let chars = 0;
+  for (const entry of list) {
+    const size = charsOf(entry);
+    if (run.length > 0 && (run.length === maxCount || chars + size > maxChars)) {
+      yield run;
+      run = [];
+      chars = 0;
+    }
+    run.push(entry);
+    chars += size;
+  }
+  if (run.length > 0) yield run;
+}
+
+export async function removeAll(storage: Storage, keys: readonly string[]): Promise<void> {
+  for (const slice of slices(keys, KEYS_PER_CALL)) await storage.removeMany(slice);
+}
+
+/** Reads `keys` a few at a time, fetching the next few while the caller parses the last. */
+export async function readEach(
+  storage: Storage,
+  keys: readonly string[],
+  take: (value: string | null, index: number) => void,
+): Promise<void> {
+  const batches = [...slices(keys, 32)];
+  let index = 0;
+  let reading = batches[0] && storage.getMany(batches[0]);
+  for (const [number, batch] of batches.entries()) {
+    const values = await reading;
+    const next = batches[number + 1];
+    reading = next && storage.getMany(next);
+    // If `take` throws, nobody is left to await it.
+    reading?.catch(() => {});
+    for (const key of batch) take(values?.[key] ?? null, index++);
+  }
+}
+
+export function parseStored<T>(value: string | null | undefined, isWhole: (data: T) => boolean): T {
+  try {
+    const data = JSON.parse(value ?? "") as T;
+    if (isWhole(data)) return data;
+  } catch {}
+  throw new DamagedStoreError();
+}
+
+/** The keys of `storage` that start with `prefix`, as a storage of their own. */
+export function within(storage: Storage, prefix: string): Storage {
+  const full = (keys: string[]) => keys.map((key) => prefix + key);
+  return {
+    async getAllKeys() {
+      const keys = await storage.getAllKeys();
+      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    },
+    async getMany(keys) {
+      const values = await storage.getMany(full(keys));
+      return Object.fromEntries(keys.map((key) => [key, values[prefix + key] ?? null]));
+    },
+    setMany: (entries) =>
+      storage.setMany(
+        Object.fromEntries(Object.entries(entries).map(([key, value]) => [prefix + key, value])),
+      ),
+    removeMany: (keys) => storage.removeMany(full(keys)),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Outline } from "@nested-list-notes/outline/outline";
+import type { Tree } from "@nested-list-notes/outline/tree";
+import type { Replica } from "@nested-list-notes/sync/replica";
+import { create } from "zustand";
+import type { Session } from "./session-store";
+
+export interface OpenAccount {
+  session: Session;
+  replica: Replica;
+  outline: Outline;
+  tree: Tree;
+}
+
+interface AccountState {
+  /** "elsewhere": another browser tab has taken the account over. */
+  phase: "closed" | "opening" | "open" | "elsewhere" | "failed";
+  /** Set while the phase is "open". */
+  account: OpenAccount | null;
+  /** Set while the phase is "failed". */
+  failure: Error | null;
+}
+
+export const useAccountStore = create<AccountState>(() => ({
+  phase: "closed",
+  account: null,
+  failure: null,
+}));
