@@ -2,12 +2,11 @@ import type { Outline } from "@nested-list-notes/outline/outline";
 import { Replica } from "@nested-list-notes/sync/replica";
 import { DeviceStore } from "@nested-list-notes/sync/store/device-store";
 import type { Refusal } from "@nested-list-notes/sync/sync-loop";
-import { createHttp } from "@/lib/http";
+import axios from "axios";
 import { newId } from "@/lib/ids";
 import { takeLock } from "@/lib/lock";
 import { type AccountAddress, accountStorage, storageName } from "@/lib/storage";
-import { type OpenAccount, useAccountStore } from "@/stores/account-store";
-import type { Session } from "@/stores/session-store";
+import { type OpenAccount, type Session, useAccountStore } from "@/stores/account-store";
 import { keepSyncing } from "./sync-lifecycle";
 import { tellSyncNews } from "./sync-notices";
 
@@ -31,7 +30,10 @@ function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
 function openReplica(address: AccountAddress, token?: string, onRefused?: Wanted["onRefused"]) {
   return Replica.open({
     storage: accountStorage(address),
-    http: createHttp(address.serverUrl, token),
+    http: axios.create({
+      baseURL: address.serverUrl,
+      headers: { Authorization: `Bearer ${token}` },
+    }),
     now: () => Date.now(),
     newId,
     onRefused,

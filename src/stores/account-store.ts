@@ -2,7 +2,13 @@ import type { Outline } from "@nested-list-notes/outline/outline";
 import type { Tree } from "@nested-list-notes/outline/tree";
 import type { Replica } from "@nested-list-notes/sync/replica";
 import { create } from "zustand";
-import type { Session } from "./session-store";
+
+export interface Session {
+  serverUrl: string;
+  token: string;
+  userId: string;
+  email: string;
+}
 
 export interface OpenAccount {
   session: Session;

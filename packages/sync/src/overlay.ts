@@ -40,9 +40,10 @@ export class Overlay {
   lay(change: PendingChange): void {
     const { outline, deviceId } = this;
     const id = change.entityId;
-    if (change.entity === "item") return this.layItem(change);
-    this.hasChangedExtras = true;
-    if (change.entity === "tag") {
+    this.hasChangedExtras ||= change.entity !== "item";
+    if (change.entity === "item") {
+      this.layItem(change);
+    } else if (change.entity === "tag") {
       outline.putExtras({ tags: [{ id, name: id, stamp: 0, deviceId, ...change.payload }] });
     } else if (change.entity === "user") {
       outline.putExtras({ themeChoice: { stamp: 0, deviceId, ...change.payload } });

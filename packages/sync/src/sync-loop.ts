@@ -96,8 +96,9 @@ export class SyncLoop {
   private begin(isWaiting = false): void {
     if (this.mode === "stopped") return;
     this.clearTimers();
+    this.endWait();
     // The round under way is followed by another if it leaves anything to do.
-    if (this.running) return this.endWait();
+    if (this.running) return;
     this.request = { controller: new AbortController(), isWaiting };
     this.running = this.round().then(() => {
       this.running = null;
