@@ -1,0 +1,19 @@
+import type { ItemId } from "@nested-list-notes/outline/model";
+import { create } from "zustand";
+
+interface EditingState {
+  /** The item whose text is being edited. */
+  itemId: ItemId | null;
+  /** Where the selection began and where its caret is now. They are equal when nothing is selected. */
+  anchor: number;
+  head: number;
+  /** Rises whenever the app places the caret, and not when the user moves it. */
+  placements: number;
+}
+
+export const useEditing = create<EditingState>(() => ({
+  itemId: null,
+  anchor: 0,
+  head: 0,
+  placements: 0,
+}));
