@@ -43,7 +43,7 @@ function openReplica(address: AccountAddress, token?: string, onRefused?: Wanted
 async function leave(phase: "closed" | "opening" | "elsewhere"): Promise<void> {
   const shut = shutOpenAccount;
   shutOpenAccount = null;
-  useAccountStore.setState({ phase, account: null, failure: null });
+  useAccountStore.setState({ phase, account: null, failure: null, skipsFirstSync: false });
   await shut?.();
 }
 

@@ -1,10 +1,10 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Replica } from "@nested-list-notes/sync/replica";
 import type { Notice } from "@nested-list-notes/sync/wire";
+import { excerpt } from "@/lib/excerpt";
 import { showToast } from "@/lib/toast";
 import { openSheet } from "@/stores/sheet-store";
 
-const TITLE_LENGTH = 30;
 /** One repair often brings others with it; the line tells of the one that matters most. */
 const BY_WEIGHT: Notice["kind"][] = [
   "conflictCopy",
@@ -32,10 +32,7 @@ function describe(kind: Notice["kind"], name: string): string {
 function tellOf(replica: Replica, notices: Notice[]): void {
   const [notice] = BY_WEIGHT.flatMap((kind) => notices.find((n) => n.kind === kind) ?? []);
   if (!notice) return;
-  const text = replica.outline.tree.get(notice.itemId)?.plainText.trim() ?? "";
-  const characters = Array.from(text.slice(0, TITLE_LENGTH * 2 + 2));
-  const title =
-    characters.length > TITLE_LENGTH ? `${characters.slice(0, TITLE_LENGTH).join("")}…` : text;
+  const title = excerpt(replica.outline.tree.get(notice.itemId)?.plainText ?? "");
   showToast({ text: describe(notice.kind, title ? t`“${title}”` : t`An item`), seconds: 8 });
 }
 

@@ -24,10 +24,13 @@ interface AccountState {
   account: OpenAccount | null;
   /** Set while the phase is "failed". */
   failure: Error | null;
+  /** The user chose to write before this device has pulled the outline. */
+  skipsFirstSync: boolean;
 }
 
 export const useAccountStore = create<AccountState>(() => ({
   phase: "closed",
   account: null,
   failure: null,
+  skipsFirstSync: false,
 }));

@@ -12,6 +12,6 @@ export async function openTestAccount(options = {}) {
     email: "ada@example.com",
   };
   const account = { session, replica, outline, tree: outline.tree };
-  useAccountStore.setState({ phase: "open", account });
+  useAccountStore.setState({ phase: "open", account, skipsFirstSync: true });
   return account;
 }
