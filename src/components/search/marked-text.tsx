@@ -33,7 +33,6 @@ export function MarkedText({ text, query }: MarkedTextProps) {
       {from > 0 ? "…" : null}
       {shown.flatMap(({ start, end }, index) => [
         text.slice(shown[index - 1]?.end ?? from, start),
-        // biome-ignore lint/suspicious/noArrayIndexKey: a mark is reused as the query grows
         <Text key={index} testID="match" className="bg-accent-soft font-semibold text-accent">
           {text.slice(start, end)}
         </Text>,
