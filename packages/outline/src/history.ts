@@ -50,14 +50,6 @@ export class History {
 
   constructor(private readonly outline: Outline) {}
 
-  get canUndo(): boolean {
-    return this.done.length > 0;
-  }
-
-  get canRedo(): boolean {
-    return this.undone.length > 0;
-  }
-
   /** Applies `edit` through `write` and remembers it. If `write` throws, nothing is remembered. */
   apply(edit: Edit, write: (changes: Change[]) => void, { now, caret, coalesce }: Occasion): void {
     const reversal = reversalOf(this.outline, edit.changes);

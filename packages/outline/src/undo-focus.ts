@@ -1,0 +1,36 @@
+import type { ItemChange, ItemId } from "./model";
+import { parseContent } from "./rich-text/spans";
+import type { Tree } from "./tree";
+
+/** The item that best shows what `changes` did: one that changed, or a neighbour of one that went. */
+export function itemToShow(tree: Tree, changes: readonly ItemChange[]): ItemId | null {
+  const edited = changes.find(
+    ({ entityId, payload }) => !("collapsed" in payload) && tree.isLive(entityId),
+  );
+  if (edited) return edited.entityId;
+  // Folds are listed in reading order or its reverse, so the outermost is at one end.
+  const [path = []] = [changes.at(-1), changes[0]]
+    .map((change) => tree.pathTo(change?.entityId ?? null))
+    .sort((a, b) => a.length - b.length);
+  const item = path.at(-1);
+  if (!item || tree.isLive(item.id)) return item?.id ?? null;
+  const neighbour = tree.childrenOf(item.parentId)[Math.max(0, tree.indexOf(item) - 1)];
+  return neighbour?.item.id ?? item.parentId;
+}
+
+function caretText(content: string): string {
+  return parseContent(content)
+    .map((span) => ("ref" in span ? "\ufffc" : span.text))
+    .join("");
+}
+
+/** The caret's offset at the end of what differs, once `oldContent` has become `newContent`. */
+export function endOfDifference(oldContent: string, newContent: string): number {
+  const was = caretText(oldContent);
+  const is = caretText(newContent);
+  let start = 0;
+  while (start < was.length && was[start] === is[start]) start++;
+  let end = is.length;
+  for (let at = was.length; at > start && end > start && was[at - 1] === is[end - 1]; at--) end--;
+  return end;
+}
