@@ -103,11 +103,21 @@ export class LocalCopy {
 
   retrySetAside(): void {
     const { tree } = this.outline;
+    const placed = new Set<string>();
     const changes = withLatestValues(this.queue.takeSetAside()).map((change) => {
-      const parentId = change.entity === "item" && change.payload.parentId;
-      const payload =
-        parentId && !tree.get(parentId) ? { ...change.payload, parentId: null } : change.payload;
-      return { ...change, id: this.nextChangeId(), payload } as PendingChange;
+      const retried = { ...change, id: this.nextChangeId() };
+      if (retried.entity !== "item") return retried;
+      const { entityId: id, payload } = retried;
+      // Text whose item or parent the server lacks goes where it is shown: under Root.
+      const isNew = !this.overlay.pulledItem(id) && !placed.has(id);
+      const hasNoPlace = payload.parentId
+        ? !tree.get(payload.parentId)
+        : isNew && !payload.sortKey && payload.content !== undefined;
+      placed.add(id);
+      const sortKey = payload.sortKey ?? tree.get(id)?.sortKey;
+      return hasNoPlace
+        ? { ...retried, payload: { ...payload, parentId: null, sortKey } }
+        : retried;
     });
     this.queue.add(changes);
     this.layQueue(new Map(), false);

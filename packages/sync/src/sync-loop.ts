@@ -11,7 +11,9 @@ const FIRST_RETRY_MS = 500;
 /** Short enough that devices are back within seconds of the server. */
 const LAST_RETRY_MS = 5000;
 /** For a server that answers, but not with a yes. */
-const LAST_REFUSED_RETRY_MS = 30_000;
+const LAST_REFUSED_RETRY_MS = 15_000;
+/** Keeps a proxy that ends waiting pulls at once from causing a stream of them. */
+const WAIT_GAP_MS = 100;
 
 type Timer = ReturnType<typeof setTimeout> | undefined;
 
@@ -140,6 +142,6 @@ export class SyncLoop {
       later(delay * (0.5 + Math.random() / 2));
     } else if (!this.level) {
       if (!this.isHeld) later(0);
-    } else if (this.mode === "front") later(0, true);
+    } else if (this.mode === "front") later(WAIT_GAP_MS, true);
   }
 }

@@ -89,16 +89,23 @@ export class RowStore {
     const changed: PulledRows = new Map(this.recent);
     for (const rows of batches) for (const [id, item] of rows) changed.set(id, item);
     const small = fitsRecent(changed);
-    const chunks = small ? this.chunks : await this.fold(changed);
     const recent = small ? (changed as Map<ItemId, Item>) : new Map<ItemId, Item>();
-
-    const keys = chunks.map((chunk) => chunk.key);
-    const manifest: Manifest = { ...checkpoint, chunks: keys, nextChunk: this.nextChunk };
-    await this.storage.setMany({
-      manifest: JSON.stringify(manifest),
-      recent: encodeChunk([...recent.values()]),
-      ...(extras !== this.storedExtras && { extras: JSON.stringify(extras) }),
-    });
+    const written: string[] = [];
+    let { chunks } = this;
+    try {
+      if (!small) chunks = await this.fold(changed, written);
+      const keys = chunks.map((chunk) => chunk.key);
+      const manifest: Manifest = { ...checkpoint, chunks: keys, nextChunk: this.nextChunk };
+      await this.storage.setMany({
+        manifest: JSON.stringify(manifest),
+        recent: encodeChunk([...recent.values()]),
+        ...(extras !== this.storedExtras && { extras: JSON.stringify(extras) }),
+      });
+    } catch (error) {
+      // The storage may be full, and each further try would only fill it more.
+      await removeAll(this.storage, written);
+      throw error;
+    }
 
     const kept = new Set(chunks);
     const replaced = this.chunks.filter((chunk) => !kept.has(chunk)).map((chunk) => chunk.key);
@@ -111,9 +118,8 @@ export class RowStore {
   }
 
   /** Writes anew the chunks that `changed` touches, one at a time so that typing goes on. */
-  private async fold(changed: PulledRows): Promise<ChunkIndex[]> {
+  private async fold(changed: PulledRows, written: string[]): Promise<ChunkIndex[]> {
     const chunks: ChunkIndex[] = [];
-    const written: string[] = [];
     const write = async (items: Item[]) => {
       for (const run of runs(items, storedChars, CHUNK_ROWS)) {
         const key = `chunk/${this.nextChunk++}`;
@@ -125,24 +131,18 @@ export class RowStore {
     const last = this.chunks.at(-1);
     let tail: Item[] = [];
 
-    try {
-      for (const chunk of this.chunks) {
-        const hasRoom = chunk === last && chunk.ids.length < CHUNK_ROWS;
-        if (!hasRoom && !chunk.ids.some((id) => changed.has(id))) {
-          chunks.push(chunk);
-          continue;
-        }
-        const items = await this.takeChanged(chunk, changed);
-        if (hasRoom) tail = items;
-        else await write(items);
+    for (const chunk of this.chunks) {
+      const hasRoom = chunk === last && chunk.ids.length < CHUNK_ROWS;
+      if (!hasRoom && !chunk.ids.some((id) => changed.has(id))) {
+        chunks.push(chunk);
+        continue;
       }
-      for (const item of changed.values()) if (item) tail.push(item);
-      await write(tail);
-    } catch (error) {
-      // The storage may be full, and these would only fill it further.
-      await removeAll(this.storage, written);
-      throw error;
+      const items = await this.takeChanged(chunk, changed);
+      if (hasRoom) tail = items;
+      else await write(items);
     }
+    for (const item of changed.values()) if (item) tail.push(item);
+    await write(tail);
     return chunks;
   }
 
