@@ -34,6 +34,8 @@ export class SyncLoop {
   private timer: Timer;
   private latestPush: Timer;
   private failures = 0;
+  /** A round was due while another was under way. */
+  private isOverdue = false;
 
   constructor(
     private readonly exchange: Exchange,
@@ -99,12 +101,13 @@ export class SyncLoop {
     if (this.mode === "stopped") return;
     this.clearTimers();
     this.endWait();
-    // The round under way is followed by another if it leaves anything to do.
-    if (this.running) return;
+    this.isOverdue = this.running !== null;
+    if (this.isOverdue) return;
     this.request = { controller: new AbortController(), isWaiting };
     this.running = this.round().then(() => {
       this.running = null;
-      this.plan();
+      if (this.isOverdue && !this.level && !this.failure) this.begin();
+      else this.plan();
       this.listener.onChange();
     });
   }
