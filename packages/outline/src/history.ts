@@ -17,6 +17,8 @@ interface Step {
   weight: number;
   /** Where the caret goes when the step is taken back, and when it is then done again. */
   carets: [Caret | undefined, Caret | undefined];
+  /** On an undone step, the items that it had added. They count as added again once it is redone. */
+  removed?: Reversal["added"];
 }
 
 export interface Occasion {
@@ -94,7 +96,13 @@ export class History {
     if (changes.length > 0) {
       const reversal = reversalOf(this.outline, changes);
       write(changes);
-      to.push(makeStep(reversal, [opposite, caret]));
+      const { removed } = step;
+      if (removed) {
+        reversal.added = removed;
+        reversal.differences = reversal.differences.filter((each) => !removed.has(each.entityId));
+      }
+      const next = makeStep(reversal, [opposite, caret]);
+      to.push(to === this.undone ? { ...next, removed: step.reversal.added } : next);
     }
     from.pop();
     this.run = null;

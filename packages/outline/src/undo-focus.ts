@@ -1,5 +1,5 @@
 import type { ItemChange, ItemId } from "./model";
-import { parseContent } from "./rich-text/spans";
+import { flatText, parseContent } from "./rich-text/spans";
 import type { Tree } from "./tree";
 
 /** The item that best shows what `changes` did: one that changed, or a neighbour of one that went. */
@@ -18,16 +18,10 @@ export function itemToShow(tree: Tree, changes: readonly ItemChange[]): ItemId |
   return neighbour?.item.id ?? item.parentId;
 }
 
-function caretText(content: string): string {
-  return parseContent(content)
-    .map((span) => ("ref" in span ? "\ufffc" : span.text))
-    .join("");
-}
-
 /** The caret's offset at the end of what differs, once `oldContent` has become `newContent`. */
 export function endOfDifference(oldContent: string, newContent: string): number {
-  const was = caretText(oldContent);
-  const is = caretText(newContent);
+  const was = flatText(parseContent(oldContent));
+  const is = flatText(parseContent(newContent));
   let start = 0;
   while (start < was.length && was[start] === is[start]) start++;
   let end = is.length;
