@@ -1,5 +1,6 @@
 import { cleanText } from "./clean";
-import { BLOCKS, readHtml } from "./read-html";
+import { BLOCKS } from "./html-spans";
+import { readHtml } from "./read-html";
 import { type Span, toContent } from "./spans";
 
 /**
