@@ -2,7 +2,8 @@ import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Segmented } from "@/components/ui/segmented";
-import { showTheme, useTheme } from "@/stores/theme-store";
+import { chooseTheme } from "@/core/theme";
+import { useTheme } from "@/stores/theme-store";
 
 export function ThemeSection() {
   const { t } = useLingui();
@@ -13,7 +14,7 @@ export function ThemeSection() {
         <Segmented
           label={t`Theme`}
           value={theme}
-          onChange={showTheme}
+          onChange={chooseTheme}
           options={[
             { value: "system", label: t`System` },
             { value: "light", label: t`Light` },
