@@ -19,7 +19,10 @@ const projects = ["ios", "android"].map((platform) => {
       "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
     },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/native-modules.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/support/native-modules.js",
+      "<rootDir>/test/support/language.js",
+    ],
   };
 });
 

@@ -14,6 +14,7 @@ import { createRequire } from "node:module";
 import { basename, join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { writeServiceWorker } from "./service-worker";
 
 const OUTPUT = "dist/web";
 const DRAFT = "dist/web-draft";
@@ -85,6 +86,7 @@ async function build(): Promise<void> {
   );
   const page = join(DRAFT, "index.html");
   writeFileSync(page, readFileSync(page, "utf8").replace("</style>", `${addFont()}</style>`));
+  writeServiceWorker(DRAFT, filesIn(DRAFT));
   await Promise.all(filesIn(join(DRAFT, "_expo")).map(precompress));
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync(DRAFT, OUTPUT);

@@ -18,7 +18,13 @@ export class TestServer {
   async start(): Promise<this> {
     const PORT = this.url ? new URL(this.url).port : "0";
     const child = spawn(process.execPath, ["--import", "tsx", "packages/server/src/cli.ts"], {
-      env: { PATH: process.env.PATH, PORT, DATA_DIR: this.dataDir, ...this.settings } as never,
+      env: {
+        PATH: process.env.PATH,
+        PORT,
+        DATA_DIR: this.dataDir,
+        THROTTLE_LIMIT: "100000",
+        ...this.settings,
+      } as never,
     });
     this.process = child;
     this.output = "";

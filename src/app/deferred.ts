@@ -18,6 +18,8 @@ import { PurchaseScreen } from "./settings/purchase-screen";
 import { SettingsScreen } from "./settings/settings-screen";
 import { ShortcutsScreen } from "./settings/shortcuts-screen";
 
+export { Services } from "./services";
+
 export const screens = {
   ...authScreens,
   ...accountScreens,

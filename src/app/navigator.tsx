@@ -4,6 +4,7 @@ import { AccountGate } from "@/components/sync/account-gate";
 import { useColor } from "@/hooks/use-color";
 import { ACCOUNT_PATHS, AUTH_PATHS } from "@/lib/account-routes";
 import { navigationRef, PAGE_PATHS, type StackParams } from "@/lib/navigation";
+import { useSession } from "@/stores/session-store";
 import { DeferredScreen } from "./deferred-screen";
 import { Tabs } from "./tabs";
 
@@ -15,11 +16,8 @@ function deferredScreens(paths: Partial<Record<keyof StackParams, string>>) {
   ));
 }
 
-interface NavigatorProps {
-  signedIn: boolean;
-}
-
-export function Navigator({ signedIn }: NavigatorProps) {
+export function Navigator() {
+  const signedIn = useSession((state) => state.session !== null);
   const background = useColor("background");
   const theme = {
     ...DefaultTheme,

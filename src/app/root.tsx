@@ -1,3 +1,4 @@
+import { i18n } from "@lingui/core";
 import { I18nProvider } from "@lingui/react";
 import { PortalHost } from "@rn-primitives/portal";
 import { StatusBar } from "expo-status-bar";
@@ -7,8 +8,8 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { FailureBoundary } from "@/components/navigation/failure";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/toast-host";
-import { i18n } from "@/i18n/i18n";
 import { useSheets } from "@/stores/sheet-store";
+import { Background } from "./background";
 import { Navigator } from "./navigator";
 import { SheetHost } from "./sheet-host";
 
@@ -30,9 +31,10 @@ export function Root() {
           <View className="flex-1 overflow-hidden bg-background">
             <FailureBoundary>
               <BehindSheets>
-                <Navigator signedIn />
+                <Navigator />
               </BehindSheets>
               <SheetHost />
+              <Background />
               <PortalHost />
             </FailureBoundary>
             <ToastHost />

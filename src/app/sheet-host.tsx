@@ -1,11 +1,16 @@
-import type { ComponentType } from "react";
+import { type ComponentType, useEffect } from "react";
+import { useAccountStore } from "@/stores/account-store";
 import { closeSheet, useSheets } from "@/stores/sheet-store";
 import { useDeferred } from "./use-deferred";
 
 export function SheetHost() {
   const request = useSheets((state) => state.request);
   const { loaded } = useDeferred(request !== null);
-  if (!request || !loaded) return null;
+  const hasAccount = useAccountStore((state) => state.account !== null);
+  useEffect(() => {
+    if (!hasAccount) closeSheet();
+  }, [hasAccount]);
+  if (!request || !loaded || !hasAccount) return null;
 
   const { name, ...props } = request;
   const Requested = loaded.sheets[name] as ComponentType<{ onClose(): void }>;

@@ -2,7 +2,7 @@ import { i18n } from "@lingui/core";
 import { compileMessage } from "@lingui/message-utils/compileMessage";
 
 // English is the source language, so its messages come with the code and need no catalogue.
-i18n.setMessagesCompiler(compileMessage);
-i18n.loadAndActivate({ locale: "en", messages: {} });
-
-export { i18n };
+export function activateLanguage(): void {
+  i18n.setMessagesCompiler(compileMessage);
+  i18n.loadAndActivate({ locale: "en", messages: {} });
+}

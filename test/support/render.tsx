@@ -1,9 +1,9 @@
+import { i18n } from "@lingui/core";
 import { I18nProvider } from "@lingui/react";
 import { NavigationContainer } from "@react-navigation/native";
 import { PortalHost } from "@rn-primitives/portal";
 import { render } from "@testing-library/react-native";
 import { ToastHost } from "@/components/ui/toast-host";
-import { i18n } from "@/i18n/i18n";
 
 function Providers({ children }) {
   return (

@@ -19,6 +19,8 @@ export interface RepeatRule {
   endDay?: Day;
   /** The day of the month first set, so that a short month doesn't pull later dates back. */
   anchorDay?: number;
+  /** As `anchorDay`, for the start date of a task that also has a due date. */
+  startAnchorDay?: number;
 }
 
 export interface ItemDates {

@@ -1,0 +1,10 @@
+import { useEffect } from "react";
+import { keepAppOffline } from "@/core/offline-app";
+
+/** What runs beside the screens for as long as the app does. */
+export function Services() {
+  useEffect(() => {
+    keepAppOffline();
+  }, []);
+  return null;
+}

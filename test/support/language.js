@@ -1,0 +1,1 @@
+require("@/i18n/i18n").activateLanguage();
