@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { cleanText } from "./rich-text/clean";
+import { normalizeTag } from "./rich-text/tags";
 
 // What the server and an import accept in each field. Content is cleaned apart from these.
 
@@ -15,13 +17,13 @@ const sortKey = z
   .regex(/^[0-9A-Za-z]+$/, "Must be letters and digits");
 export const tagId = z
   .string()
-  .regex(/^[\p{L}\p{M}\p{N}-]{1,80}$/u, "Must be letters, digits or -");
+  .max(80, { abort: true })
+  .refine((name) => normalizeTag(name) === name, "Must be a tag's lower-case name");
 
-/** Free text. A NUL or half a surrogate pair cannot be stored or encoded everywhere. */
 function text(min: number, max: number) {
   return z
     .string()
-    .overwrite((value) => value.replaceAll("\0", "").replace(/\p{Surrogate}/gu, "\uFFFD"))
+    .overwrite(cleanText)
     .min(min)
     .refine(
       (value) => value.length <= 2 * max && [...value].length <= max,
@@ -46,6 +48,7 @@ const repeatRule = z.object({
   endAt: instant.optional(),
   endDay: day.optional(),
   anchorDay: z.int().min(1).max(31).optional(),
+  startAnchorDay: z.int().min(1).max(31).optional(),
 });
 
 export const itemFields = z.object({
