@@ -1,0 +1,11 @@
+import type { Db } from "./schema";
+import type { WakeUps } from "./wake-ups";
+
+/** An open, migrated database. The queries are the same on both kinds; this is all that differs. */
+export interface Store {
+  db: Db;
+  wakeUps: WakeUps;
+  /** Call after committing an erasure, so that the old text leaves the files too. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+}

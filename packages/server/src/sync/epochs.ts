@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+import type { Db } from "../db/schema";
+import type { UserRow } from "../db/stamps";
+import { ApiError } from "../errors";
+
+/** Ends the user's epoch at the last stamp that this database holds. */
+export async function beginEpoch(trx: Db, user: UserRow): Promise<void> {
+  await trx
+    .insertInto("past_epochs")
+    .values({ user_id: user.id, epoch: user.epoch, stamp: user.last_stamp })
+    .execute();
+  await trx.updateTable("users").set({ epoch: randomUUID() }).where("id", "=", user.id).execute();
+}
+
+/** Tells a device from which stamp on the server lacks what the device may hold. */
+export async function restoredError(
+  db: Db,
+  user: UserRow,
+  deviceEpoch?: string,
+): Promise<ApiError> {
+  const past = await db
+    .selectFrom("past_epochs")
+    .select(["epoch", "stamp"])
+    .where("user_id", "=", user.id)
+    .orderBy("stamp")
+    .execute();
+  // An epoch that this database never had may have branched off at any of those that it had.
+  const ended = past.find(({ epoch }) => epoch === deviceEpoch) ?? past[0];
+  const restoredStamp = deviceEpoch === undefined ? user.last_stamp : (ended?.stamp ?? 0);
+  return new ApiError(409, "restored", "The server was restored from a backup.", {
+    epoch: user.epoch,
+    restoredStamp,
+  });
+}

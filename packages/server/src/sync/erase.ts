@@ -1,0 +1,88 @@
+import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
+import { sql } from "kysely";
+import type { Db } from "../db/schema";
+import { lockUser, nextStamp } from "../db/stamps";
+import { ApiError } from "../errors";
+import { batches, blankEntry, loadEntries, recordsOf, saveEntries } from "./rows";
+import { WorkingTree } from "./working-tree";
+
+/** Another device may have brought an item back since this one showed it as deleted. */
+async function requireDeleted(trx: Db, userId: string, ids: ItemId[]): Promise<void> {
+  const tree = new WorkingTree(trx, userId);
+  await tree.load(ids);
+  const checked = new Set<ItemId>();
+  for (const id of ids) {
+    if (!tree.get(id))
+      throw new ApiError(404, "not_found", "There is no such item.", { field: "ids" });
+    let step: ParentId = id;
+    while (step !== null && !checked.has(step) && !tree.get(step)?.fields.deleted) {
+      checked.add(step);
+      step = tree.parentOf(step);
+    }
+    if (step === null) {
+      throw new ApiError(409, "not_deleted", "Only a deleted item can be erased.", {
+        field: "ids",
+      });
+    }
+  }
+}
+
+async function withDescendants(trx: Db, userId: string, tops: ItemId[]): Promise<ItemId[]> {
+  const found = new Set<ItemId>();
+  for (const batch of batches(tops)) {
+    const starts = batch.filter((id) => !found.has(id));
+    if (starts.length === 0) continue;
+    const { rows } = await sql<{ id: ItemId }>`
+      with recursive branch as (
+        select id from records
+        where id in (${sql.join(starts)}) and user_id = ${userId} and entity = 'item' and erased = 0
+        union
+        select records.id from branch cross join records
+        where parent_id = branch.id and user_id = ${userId}
+      )
+      select id from branch`.execute(trx);
+    for (const { id } of rows) found.add(id);
+  }
+  return [...found];
+}
+
+/**
+ * Leaves a final tombstone for exactly these items. A child that is not among them, as a backup
+ * may hold, moves under Root.
+ */
+export async function eraseItems(trx: Db, userId: string, ids: ItemId[], now: number) {
+  let stamp = (await lockUser(trx, userId)).last_stamp;
+  for (const batch of batches(ids)) {
+    const tombstones = batch.map((id) => {
+      const tombstone = blankEntry("item", id);
+      Object.assign(tombstone.fields, { deleted: true, erased: true });
+      tombstone.stamp = stamp = nextStamp(stamp, now);
+      return tombstone;
+    });
+    await saveEntries(trx, userId, "item", tombstones);
+  }
+  for (const batch of batches(ids)) {
+    const left = await recordsOf(trx, userId)
+      .select("id")
+      .where("parent_id", "in", batch)
+      .execute();
+    const orphans = await loadEntries(
+      trx,
+      userId,
+      "item",
+      left.map(({ id }) => id),
+    );
+    for (const orphan of orphans) {
+      orphan.fields.parentId = null;
+      orphan.stamp = stamp = nextStamp(stamp, now);
+    }
+    await saveEntries(trx, userId, "item", orphans);
+  }
+  await trx.updateTable("users").set({ last_stamp: stamp }).where("id", "=", userId).execute();
+}
+
+export async function eraseBranches(trx: Db, userId: string, tops: ItemId[], now: number) {
+  await lockUser(trx, userId);
+  await requireDeleted(trx, userId, tops);
+  await eraseItems(trx, userId, await withDescendants(trx, userId, tops), now);
+}
