@@ -142,11 +142,11 @@ export class Tree {
       }
       this.index.add(item);
     }
-    if (erasedIds.length > 0) this.erase(erasedIds, unplaced, unsorted);
+    const erased = this.erase(erasedIds, unplaced, unsorted);
 
     const structural = folded || unplaced.length + erasedIds.length > 0;
     if (structural) {
-      this.place(unplaced, unsorted);
+      this.place(unplaced, erased, unsorted);
       this.structureVersion++;
     }
     this.version++;
@@ -171,8 +171,12 @@ export class Tree {
     return node;
   }
 
-  private erase(ids: readonly ItemId[], unplaced: Node[], unsorted: Set<ParentId> | null): void {
-    const erased = ids.flatMap((id) => this.nodes.get(id) ?? []);
+  private erase(
+    ids: readonly ItemId[],
+    unplaced: Node[],
+    unsorted: Set<ParentId> | null,
+  ): Set<Node> {
+    const erased = new Set(ids.flatMap((id) => this.nodes.get(id) ?? []));
     for (const node of erased) {
       this.unlist(node, unsorted);
       this.index.remove(node.item);
@@ -185,9 +189,10 @@ export class Tree {
         unplaced.push(child);
       }
     }
+    return erased;
   }
 
-  private place(unplaced: Node[], unsorted: Set<ParentId> | null): void {
+  private place(unplaced: Node[], erased: Set<Node>, unsorted: Set<ParentId> | null): void {
     for (const orphan of this.orphans) unplaced.push(orphan);
     this.orphans.clear();
     for (const id of unsorted ?? []) {
@@ -195,10 +200,14 @@ export class Tree {
       if (holder) holder.children = holder.children.filter((child) => child.listed);
     }
 
+    let parent: Node | null | undefined;
+    let lastParentId: ParentId | undefined;
     for (const node of unplaced) {
-      const { id, parentId, deleted } = node.item;
-      if (node.listed || this.nodes.get(id) !== node) continue;
-      const parent = parentId === null ? null : this.nodes.get(parentId);
+      const { parentId, deleted } = node.item;
+      if (node.listed || (erased.size > 0 && erased.has(node))) continue;
+      // Siblings mostly come together, and a look-up in a large map is the dearest step here.
+      if (parentId !== lastParentId) parent = parentId === null ? null : this.nodes.get(parentId);
+      lastParentId = parentId;
       node.parent = parent ?? null;
       if (parent === undefined) this.orphans.add(node);
       if (parent === undefined || deleted) continue;
@@ -219,7 +228,9 @@ export class Tree {
     for (const node of unplaced) {
       const live = node.listed && (node.parent?.live ?? true);
       if (live === node.live) continue;
-      walk([node], (below) => {
+      node.live = live;
+      if (node.children.length === 0) continue;
+      walk(node.children, (below) => {
         if (below.live === live) return "skip";
         (below as Node).live = live;
       });

@@ -91,7 +91,7 @@ export class Overlay {
     const old = this.item(id);
     // With no row to change, only text is worth showing.
     if (!old && payload.content === undefined) return;
-    const fields = { ...payload, deviceId: this.deviceId };
+    const fields = Object.assign({ deviceId: this.deviceId }, payload);
     const { parentId } = payload;
     if (parentId && parentId !== old?.parentId && !this.canHold(parentId, old)) {
       fields.parentId = old?.parentId ?? null;

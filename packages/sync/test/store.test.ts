@@ -33,7 +33,7 @@ describe("what is written", () => {
     const unusual = Object.fromEntries(
       Object.entries(makeItem("", {})).map(([field, blank]) => [
         field,
-        typeof blank === "boolean" ? true : "x",
+        { boolean: true, number: 1_799_222_400_000 }[typeof blank] ?? "x",
       ]),
     );
     for (const others of [[], rows(300)]) {
@@ -132,7 +132,7 @@ describe("a crash between any two writes", () => {
 
 describe("a damaged store", () => {
   test.each([
-    ["1/chunk/1", '{"names":[],"rows":[[1]]}'],
+    ["1/chunk/1", '{"ids":["row-1"]}'],
     ["1/chunk/1", undefined],
     ["1/manifest", '{"chunks":['],
     ["1/recent", "null"],
