@@ -1,4 +1,14 @@
-import { type Item, type ItemId, NO_CRITERIA, type ParentId, type SearchCriteria } from "./model";
+import { dayOf, dueOf, isOverdue, startOf } from "./dates";
+import type { Job } from "./job";
+import {
+  type Day,
+  type Item,
+  type ItemId,
+  NO_CRITERIA,
+  type ParentId,
+  type SearchCriteria,
+} from "./model";
+import { displayText } from "./rich-text/display-text";
 import { fold, needsFolding, queryPatterns } from "./text-match";
 import type { Tree } from "./tree";
 import { walk } from "./tree-node";
@@ -15,10 +25,21 @@ export interface SearchOptions {
 
 type Test = (item: Item) => boolean;
 
+/** An end of the due range is its day's midnight in UTC, so it is the same day on every device. */
+export function boundOf(day: Day): number {
+  return Date.parse(day);
+}
+
+export function dayOfBound(bound: number): Day {
+  return new Date(bound).toISOString().slice(0, 10);
+}
+
 /** An edit replaces its item, so an entry can't go stale. ASCII text needs none. */
 const foldedTexts = new WeakMap<Item, string>();
 
-function searchableText(item: Item): string {
+function searchableText(tree: Tree, item: Item): string {
+  // A reference changes with its target, so it is read each time.
+  if (item.refIds.length > 0) return fold(displayText(tree, item));
   if (!needsFolding(item.plainText)) return item.plainText;
   let folded = foldedTexts.get(item);
   if (folded === undefined) {
@@ -28,11 +49,20 @@ function searchableText(item: Item): string {
   return folded;
 }
 
+/** Folds the text ahead of time, so that the first key is as quick as the rest in any language. */
+export function* prepareSearch(tree: Tree): Job<void> {
+  let count = 0;
+  for (const { item } of tree.all()) {
+    searchableText(tree, item);
+    if (++count % 500 === 0) yield count / tree.size;
+  }
+}
+
 /** One test for each criterion that is set, the cheapest first. */
-function testsFor(criteria: SearchCriteria): Test[] {
-  const { query, tagIds, tagMode, status, hasRefs } = criteria;
+function testsFor(tree: Tree, criteria: SearchCriteria, now: number): Test[] {
+  const { query, tagIds, tagMode, status, dueFrom, dueTo } = criteria;
   const tests: Test[] = [];
-  if (hasRefs) tests.push((item) => item.refIds.length > 0);
+  if (criteria.hasRefs) tests.push((item) => item.refIds.length > 0);
   if (status !== "all") {
     tests.push((item) => item.kind === "task" && item.done === (status === "done"));
   }
@@ -40,8 +70,20 @@ function testsFor(criteria: SearchCriteria): Test[] {
     const holds = tagMode === "all" ? "every" : "some";
     tests.push((item) => tagIds[holds]((tagId) => item.tagIds.includes(tagId)));
   }
+  if (criteria.overdue) tests.push((item) => isOverdue(item, now));
+  if (criteria.startReached) tests.push((item) => (startOf(item) ?? Infinity) <= now);
+  if (dueFrom !== null || dueTo !== null) {
+    const first = dueFrom === null ? null : dayOfBound(dueFrom);
+    const last = dueTo === null ? null : dayOfBound(dueTo);
+    tests.push((item) => {
+      const due = dueOf(item);
+      if (due === null) return false;
+      const day = dayOf(due);
+      return day >= (first ?? day) && day <= (last ?? day);
+    });
+  }
   for (const pattern of queryPatterns(query)) {
-    tests.push((item) => pattern.test(searchableText(item)));
+    tests.push((item) => pattern.test(searchableText(tree, item)));
   }
   return tests;
 }
@@ -50,10 +92,10 @@ function testsFor(criteria: SearchCriteria): Test[] {
 export function searchItems(
   tree: Tree,
   criteria: Partial<SearchCriteria>,
-  { withinId = null, limit = Number.POSITIVE_INFINITY, excludeBranchId }: SearchOptions,
+  { now, withinId = null, limit = Infinity, excludeBranchId }: SearchOptions,
 ): Item[] {
   if (withinId !== null && !tree.isLive(withinId)) return [];
-  const tests = testsFor({ ...NO_CRITERIA, ...criteria });
+  const tests = testsFor(tree, { ...NO_CRITERIA, ...criteria }, now);
   const excluded = excludeBranchId && tree.node(excludeBranchId);
   const found: Item[] = [];
   walk(tree.childrenOf(withinId), (node) => {

@@ -1,0 +1,68 @@
+import { decodeHTMLStrict } from "entities/decode";
+import { SaxesParser } from "saxes";
+import type { Job } from "../job";
+import { ImportError } from "./import-error";
+
+const SLICE_LENGTH = 32_768;
+
+export interface OutlineElement {
+  attributes: Record<string, string | undefined>;
+  /** The index of the enclosing element. */
+  parent: number | null;
+}
+
+export interface OpmlDocument {
+  /** The app that wrote the file, where it says so. */
+  flavor: string;
+  elements: OutlineElement[];
+}
+
+/** HTML's names are decoded. Any other, such as one that the file defines, stays as it was written. */
+const ENTITIES = new Proxy<Record<string, string>>(
+  {},
+  {
+    get: (_, name: string) => (/^[\w.-]+$/.test(name) ? decodeHTMLStrict(`&${name};`) : undefined),
+  },
+);
+
+/** The `<outline>` elements of well-formed OPML, in reading order. */
+export function* parseOpml(text: string): Job<OpmlDocument> {
+  // XML allows nothing before its declaration, but files come with a blank line there.
+  const start = text.indexOf("<");
+  const skippedLines = text.slice(0, start).split("\n").length - 1;
+  const parser = new SaxesParser({ position: false });
+  const document: OpmlDocument = { flavor: "", elements: [] };
+  const open: number[] = [];
+  let current: string | null = null;
+  let hasEnded = false;
+
+  parser.ENTITIES = ENTITIES;
+  parser.on("error", ({ message }) => {
+    const line = parser.line + skippedLines;
+    throw new ImportError(
+      hasEnded ? { kind: "cutShort" } : { kind: "invalidXml", line, detail: message },
+    );
+  });
+  parser.on("opentag", ({ name, attributes }) => {
+    if (current === null && name !== "opml") throw new ImportError({ kind: "notOpml" });
+    current = name;
+    if (name !== "outline") return;
+    open.push(document.elements.push({ attributes, parent: open.at(-1) ?? null }) - 1);
+  });
+  parser.on("text", (words) => {
+    if (current === "flavor") document.flavor += words.trim().toLowerCase();
+  });
+  parser.on("closetag", ({ name }) => {
+    current = "";
+    if (name === "outline") open.pop();
+  });
+
+  for (let at = start; at < text.length; at += SLICE_LENGTH) {
+    parser.write(text.slice(at, at + SLICE_LENGTH));
+    yield at / text.length;
+  }
+  // A stray & swallows the rest of the file, so only a file without its last tag was cut.
+  hasEnded = !text.trimEnd().endsWith("</opml>");
+  parser.close();
+  return document;
+}
