@@ -1,6 +1,6 @@
 import { dayStart } from "@nested-list-notes/outline/dates";
 import { useCallback, useSyncExternalStore } from "react";
-import { followClock } from "@/core/clock";
+import { followClock } from "@/lib/clock";
 
 /**
  * The time, as far as dates can tell: the start of today, or `turningPoint` once that has passed

@@ -2,8 +2,7 @@ const STYLES = {
   time: { hour: "numeric", minute: "2-digit" },
   day: { day: "numeric", month: "short" },
   dayInYear: { day: "numeric", month: "short", year: "numeric" },
-  fullDay: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
-  month: { month: "long", year: "numeric" },
+  weekdayInYear: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

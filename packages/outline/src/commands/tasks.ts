@@ -1,6 +1,6 @@
 import { dateFields, dateOf, dayStart, isDueBeforeStart, type LocalDate } from "../dates";
 import type { Edit, EditContext } from "../edit";
-import type { Item, ItemFields, ItemId, RepeatRule } from "../model";
+import { ITEM_GROUPS, type Item, type ItemFields, type ItemId, type RepeatRule } from "../model";
 import { isValidInterval, nextDates } from "../repeat";
 import { changeItem } from "./placement";
 
@@ -21,6 +21,13 @@ function editOf(id: ItemId, payload: Partial<ItemFields>): Edit {
 
 function liveItem({ tree }: EditContext, id: ItemId): Item | undefined {
   return tree.isLive(id) ? tree.get(id) : undefined;
+}
+
+/** Takes back a completion, given the item as it was before. */
+export function undoCompletion(context: EditContext, before: Item): Edit | null {
+  if (!liveItem(context, before.id)) return null;
+  const dates = Object.fromEntries(ITEM_GROUPS.dates.map((field) => [field, before[field]]));
+  return editOf(before.id, { ...OPEN_TASK, ...dates });
 }
 
 export function setKind(context: EditContext, id: ItemId, kind: Item["kind"]): Edit | null {

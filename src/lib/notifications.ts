@@ -1,0 +1,75 @@
+import { t } from "@lingui/core/macro";
+import type { Reminder } from "@nested-list-notes/outline/reminders";
+import * as Notifications from "expo-notifications";
+import type { NotificationService, Permission } from "./notification-service";
+
+const CHANNEL = "reminders";
+
+// Without a handler, a reminder that fires while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows its permission prompt only to an app that has a channel. iOS ignores this. */
+function makeChannel() {
+  return Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t`Reminders`,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function permissionOf({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Permission {
+  if (granted) return "granted";
+  return canAskAgain ? "undecided" : "denied";
+}
+
+export const notifications: NotificationService = {
+  async schedule(itemId, at, title) {
+    await makeChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: itemId,
+      // iOS reports a date trigger back as an interval, so the time rides along as data.
+      content: { title, body: t`Due now`, sound: true, data: { at } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+  },
+  cancel: (itemId) => Notifications.cancelScheduledNotificationAsync(itemId),
+  permissionState: () => Notifications.getPermissionsAsync().then(permissionOf),
+  async requestPermission() {
+    await makeChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+  async pending() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(
+      ({ identifier, content }): Reminder => ({
+        itemId: identifier,
+        at: Number(content.data?.at),
+        title: content.title ?? "",
+      }),
+    );
+  },
+  dismissShown: () => Notifications.dismissAllNotificationsAsync(),
+  onTap(listener) {
+    const follow = (response: Notifications.NotificationResponse | null) => {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.identifier);
+    };
+    follow(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+    return () => subscription.remove();
+  },
+};
