@@ -4,11 +4,13 @@ import { History } from "@nested-list-notes/outline/history";
 import type { Change } from "@nested-list-notes/outline/model";
 import type { Outline } from "@nested-list-notes/outline/outline";
 import type { Tree } from "@nested-list-notes/outline/tree";
-import { endOfDifference } from "@nested-list-notes/outline/undo-focus";
+import { endOfDifference, itemToShow } from "@nested-list-notes/outline/undo-focus";
 import { newId } from "@/lib/ids";
 import { showToast } from "@/lib/toast";
 import { useAccountStore } from "@/stores/account-store";
-import { commitTyping, currentCaret, startEditing, stopEditing } from "./editing";
+import { useZoom } from "@/stores/zoom-store";
+import { currentCaret, startEditing, stopEditing } from "./editing";
+import { revealItem } from "./zoom";
 
 /** Weak, so that a history goes when its account is closed. */
 const histories = new WeakMap<Outline, History>();
@@ -26,6 +28,16 @@ interface PerformOptions {
   coalesce?: string;
 }
 
+/** A zoomed item shows its children whatever its flag says, so placing one there need not expand it. */
+function sparingZoomedFold(edit: Edit): Edit {
+  if (edit.changes.length === 1) return edit;
+  const { zoomId } = useZoom.getState();
+  const changes = edit.changes.filter(
+    ({ entityId, payload }) => entityId !== zoomId || !("collapsed" in payload),
+  );
+  return { ...edit, changes };
+}
+
 /** The one way to change the outline. Answers whether the command had anything to do. */
 export function perform(
   command: (context: EditContext) => Edit | null,
@@ -33,12 +45,12 @@ export function perform(
 ): boolean {
   const { account } = useAccountStore.getState();
   if (!account) return false;
-  if (coalesce === undefined) commitTyping();
 
   const { outline, tree, replica } = account;
   const now = Date.now();
-  const edit = command({ tree, now, newId });
-  if (!edit) return false;
+  const wanted = command({ tree, now, newId });
+  if (!wanted) return false;
+  const edit = sparingZoomedFold(wanted);
   const write = (changes: Change[]) => replica.write(changes, { base });
   // Typing has moved the caret already, so its undo finds the place from the text.
   const caret = (coalesce === undefined && currentCaret()) || undefined;
@@ -66,7 +78,6 @@ function caretInText(tree: Tree, [change, other]: Change[]): Caret | undefined {
 function travel(direction: "undo" | "redo"): void {
   const { account } = useAccountStore.getState();
   if (!account) return;
-  commitTyping();
 
   const { outline, tree, replica } = account;
   const editedId = currentCaret()?.itemId;
@@ -91,6 +102,8 @@ function travel(direction: "undo" | "redo"): void {
     (lostItsRow || changes.some(({ entityId }) => entityId === caret.itemId));
   if (lostItsRow && !carriesOn) stopEditing();
 
+  const shownId = carriesOn ? caret.itemId : itemToShow(tree, changes);
+  if (shownId !== null) revealItem(shownId);
   if (carriesOn) startEditing(caret);
 }
 
