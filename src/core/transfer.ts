@@ -1,4 +1,3 @@
-import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
 import { dayOf } from "@nested-list-notes/outline/dates";
 import { exportAccount, exportZip } from "@nested-list-notes/outline/formats/export";
@@ -9,6 +8,7 @@ import {
 } from "@nested-list-notes/outline/formats/import";
 import { ImportError, MAX_IMPORT_BYTES } from "@nested-list-notes/outline/formats/import-error";
 import type { Outline } from "@nested-list-notes/outline/outline";
+import { formatAs } from "@/lib/date-format";
 import { saveFile } from "@/lib/files";
 import { newId } from "@/lib/ids";
 import type { PickedFile } from "@/lib/picked-file";
@@ -48,7 +48,7 @@ export async function importFile(file: PickedFile, onProgress: OnProgress): Prom
     if (useAccountStore.getState().account !== account) {
       throw new Error(t`The account was closed before the import had finished.`);
     }
-    const date = i18n.date(new Date(), { dateStyle: "medium" });
+    const date = formatAs("dayInYear", Date.now());
     perform((context) => applyImport(context, account.outline, plan, t`Imported ${date}`));
     await account.replica.saved();
     return plan;

@@ -106,6 +106,9 @@ test("OPML comes back with the same tree, text, tasks and dates", () => {
   fc.assert(property, RUNS);
 });
 
+/** What Markdown puts on an empty last line. */
+const FILLER = /(^|\n)\u00a0$/;
+
 /** The list items that CommonMark sees, with their text. Any other kind of block fails. */
 function readMarkdown(markdown) {
   const rows = [];
@@ -122,14 +125,14 @@ function readMarkdown(markdown) {
     else if (type === "html_inline") expect(literal).toMatch(/^<\/?(b|i|s|code)>$/);
     else expect(["document", "list", "paragraph", "strong", "emph", "link"]).toContain(type);
   }
-  return rows;
+  return rows.map((row) => ({ ...row, text: row.text.replace(FILLER, "$1") }));
 }
 
 test("a CommonMark parser sees the outline's nesting and text", () => {
   const property = fc.property(outlines(fc.constant([])), (outline) => {
     const rows = rowsOf(outline).map((row) => ({
       depth: row.depth,
-      text: displayText(outline.tree, row).replace(/(^|\n)$/, "$1\u00a0"),
+      text: displayText(outline.tree, row).replace(FILLER, "$1"),
     }));
     expect(readMarkdown(exported(outline).read("outline.md"))).toEqual(rows);
   });
