@@ -1,0 +1,22 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import type { GestureFrameProps } from "./gesture-frame";
+import { useMountedSurface } from "./surface";
+
+/** Only announces the list. `GestureHost` attaches to it once the second script has loaded. */
+export function GestureFrame({ frame, surface, children }: GestureFrameProps) {
+  useEffect(() => {
+    useMountedSurface.setState(({ mounts }) => ({ surface, mounts: mounts + 1 }));
+    return () => {
+      if (useMountedSurface.getState().surface === surface)
+        useMountedSurface.setState({ surface: null });
+    };
+  }, [surface]);
+
+  return (
+    // The scroller needs the touch action too, or the browser keeps sideways touches to itself.
+    <View ref={frame} className="flex-1 web:**:touch-pan-y web:**:touch-pinch-zoom">
+      {children}
+    </View>
+  );
+}

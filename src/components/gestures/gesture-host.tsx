@@ -1,0 +1,4 @@
+/** On phones, `GestureFrame` holds its own detector. */
+export function GestureHost() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
+import type { View } from "react-native";
+import { DragLayer } from "./drag-layer";
+import { GestureFrame } from "./gesture-frame";
+import type { Surface } from "./surface";
+
+interface OutlineGesturesProps extends Pick<Surface, "rows" | "indentOf"> {
+  list: RefObject<Surface["list"] | null>;
+  /** The list, which must fill this frame. */
+  children: ReactNode;
+}
+
+/** Swiping and dragging for all the rows of a list. */
+export function OutlineGestures({ list, rows, indentOf, children }: OutlineGesturesProps) {
+  const frame = useRef<View>(null);
+  const latest = useRef({ rows, indentOf });
+  useLayoutEffect(() => {
+    latest.current = { rows, indentOf };
+  });
+  const [surface] = useState(
+    () => () => ({ ...latest.current, frame: frame.current, list: list.current }) as Surface,
+  );
+  return (
+    <GestureFrame frame={frame} surface={surface}>
+      {children}
+      <DragLayer />
+    </GestureFrame>
+  );
+}
