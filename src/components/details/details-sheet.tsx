@@ -1,5 +1,44 @@
+import { useLingui } from "@lingui/react/macro";
+import { setKind } from "@nested-list-notes/outline/commands/tasks";
+import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
+import { useEffect } from "react";
+import { DatesSection } from "@/components/dates/dates-section";
+import { Segmented } from "@/components/ui/segmented";
+import { Sheet } from "@/components/ui/sheet";
+import { perform } from "@/core/edits";
+import { useTree } from "@/hooks/use-tree";
 import type { SheetProps } from "@/stores/sheet-store";
+import { BacklinkList } from "./backlink-list";
+import { ItemActions } from "./item-actions";
+import { TagsEditor } from "./tags-editor";
 
-export function DetailsSheet(_props: SheetProps<"details">) {
-  return null;
+export function DetailsSheet({ itemId, onClose }: SheetProps<"details">) {
+  const { t } = useLingui();
+  const item = useTree((tree) => (tree.isLive(itemId) ? tree.get(itemId) : undefined));
+  const words = { deleted: t`(deleted item)`, untitled: t`Untitled` };
+  const title = useTree((tree) => referenceText(tree, itemId, words));
+
+  // Another device may delete the item while this is open.
+  useEffect(() => {
+    if (!item) onClose();
+  }, [item, onClose]);
+  if (!item) return null;
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Segmented
+        label={t`Type`}
+        value={item.kind}
+        options={[
+          { value: "note", label: t`Note` },
+          { value: "task", label: t`Task` },
+        ]}
+        onChange={(kind) => perform((context) => setKind(context, itemId, kind))}
+      />
+      <DatesSection itemId={itemId} />
+      <TagsEditor item={item} />
+      <BacklinkList itemId={itemId} />
+      <ItemActions itemId={itemId} onChoose={onClose} />
+    </Sheet>
+  );
 }
