@@ -49,6 +49,11 @@ export function zoomSibling(by: -1 | 1): ItemId | undefined {
   return item && tree?.childrenOf(item.parentId)[tree.indexOf(item) + by]?.item.id;
 }
 
+export function zoomToSibling(by: -1 | 1): void {
+  const id = zoomSibling(by);
+  if (id !== undefined) zoomTo(id, { keepEditing: true });
+}
+
 /** Brings an item into view: by scrolling if it is on this page, and otherwise at its parent. */
 export function revealItem(id: ItemId): void {
   const tree = useAccountStore.getState().account?.tree;

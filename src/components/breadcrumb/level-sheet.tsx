@@ -1,5 +1,27 @@
+import { useLingui } from "@lingui/react/macro";
+import { useShallow } from "zustand/shallow";
+import { itemLabel } from "@/core/item-label";
+import { useTree } from "@/hooks/use-tree";
 import type { SheetProps } from "@/stores/sheet-store";
+import { useZoom } from "@/stores/zoom-store";
+import { ZoomListSheet } from "./zoom-list-sheet";
 
-export function LevelSheet(_props: SheetProps<"level">) {
-  return null;
+/** One level's items, for a step sideways. */
+export function LevelSheet({ parentId, onClose }: SheetProps<"level">) {
+  const { t } = useLingui();
+  const zoomId = useZoom((state) => state.zoomId);
+  const ids = useTree(useShallow((tree) => tree.childrenOf(parentId).map(({ item }) => item.id)));
+  const onPath = useTree((tree) => tree.pathTo(zoomId).find((item) => item.parentId === parentId));
+  const parent = useTree((tree) => {
+    const item = parentId === null ? undefined : tree.get(parentId);
+    return item ? itemLabel(tree, item) : t`Root`;
+  });
+  return (
+    <ZoomListSheet
+      title={t`In ${parent}`}
+      choices={ids.map((id) => ({ id }))}
+      currentIndex={onPath ? ids.indexOf(onPath.id) : -1}
+      onClose={onClose}
+    />
+  );
 }

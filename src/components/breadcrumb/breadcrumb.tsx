@@ -1,0 +1,149 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ParentId } from "@nested-list-notes/outline/model";
+import { Fragment } from "react";
+import { Pressable, Text, useWindowDimensions, View } from "react-native";
+import { useShallow } from "zustand/shallow";
+import { itemLabel } from "@/core/item-label";
+import { zoomTo } from "@/core/zoom";
+import { useTree } from "@/hooks/use-tree";
+import { crumbRef, useDrag } from "@/stores/drag-store";
+import { openSheet } from "@/stores/sheet-store";
+import { useZoom } from "@/stores/zoom-store";
+import {
+  countFitting,
+  leastWidth,
+  MAX_FONT_SCALE,
+  MORE_WIDTH,
+  SEPARATOR_WIDTH,
+} from "./fit-crumbs";
+
+/** More than the widest page holds. */
+const MOST_CRUMBS = 10;
+const PRESSABLE = "h-11 justify-center rounded-md hover:bg-muted active:bg-muted";
+
+interface BreadcrumbProps {
+  width: number;
+}
+
+/** Root › level-1 › level-2, on one line. What doesn't fit is behind "…". */
+export function Breadcrumb({ width }: BreadcrumbProps) {
+  const { t } = useLingui();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const zoomId = useZoom((state) => state.zoomId);
+  const depth = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.pathTo(zoomId).length : 0));
+  const nearest = useTree(
+    useShallow((tree) => (depth > 0 ? tree.pathTo(zoomId).slice(-MOST_CRUMBS) : [])),
+  );
+  const labels = useTree(useShallow((tree) => nearest.map((item) => itemLabel(tree, item))));
+
+  const rootWidth = leastWidth(t`Root`, fontScale);
+  const widths = labels.map((label) => leastWidth(label, fontScale));
+  const count = countFitting(widths, depth, width - rootWidth);
+  const hidden = depth - count;
+  const first = nearest.length - count;
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t`Breadcrumb`}
+      className="min-w-0 flex-1 flex-row items-center overflow-hidden"
+    >
+      <Crumb id={null} label={t`Root`} minWidth={rootWidth} current={zoomId === null} />
+      {hidden > 0 ? (
+        <>
+          <Separator parentId={null} level={1} />
+          <Glyph
+            glyph="…"
+            label={t`Show all ${depth} levels`}
+            width={MORE_WIDTH}
+            onPress={() => openSheet({ name: "ancestors" })}
+          />
+        </>
+      ) : null}
+      {nearest.slice(first).map(({ id, parentId }, index) => (
+        // By position, so that a zoom redraws crumbs and mounts none.
+        <Fragment key={index}>
+          <Separator parentId={parentId} level={hidden + index + 1} />
+          <Crumb
+            id={id}
+            label={labels[first + index] ?? ""}
+            minWidth={count === 1 ? 0 : widths[first + index]}
+            current={id === zoomId}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface CrumbProps {
+  id: ParentId;
+  label: string;
+  minWidth?: number;
+  current: boolean;
+}
+
+function Crumb({ id, label, minWidth, current }: CrumbProps) {
+  const takesDrop = useDrag((state) => state.overCrumb === id);
+  return (
+    <Pressable
+      ref={crumbRef(id)}
+      role="button"
+      aria-current={current ? "page" : undefined}
+      onPress={() => zoomTo(id)}
+      style={{ minWidth }}
+      className={`${PRESSABLE} max-w-56 px-1 ${id === null ? "" : "shrink"} ${takesDrop ? "bg-accent-soft" : ""}`}
+    >
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className={`text-center font-sans text-sm ${current ? "font-semibold text-foreground" : "text-muted-foreground"}`}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface SeparatorProps {
+  parentId: ParentId;
+  level: number;
+}
+
+function Separator({ parentId, level }: SeparatorProps) {
+  const { t } = useLingui();
+  return (
+    <Glyph
+      glyph="›"
+      label={t`Items at depth ${level}`}
+      width={SEPARATOR_WIDTH}
+      onPress={() => openSheet({ name: "level", parentId })}
+    />
+  );
+}
+
+interface GlyphProps {
+  glyph: string;
+  label: string;
+  width: number;
+  onPress(): void;
+}
+
+function Glyph({ glyph, label, width, onPress }: GlyphProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={{ width }}
+      className={PRESSABLE}
+    >
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center font-sans text-lg text-muted-foreground"
+      >
+        {glyph}
+      </Text>
+    </Pressable>
+  );
+}

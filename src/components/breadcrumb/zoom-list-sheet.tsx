@@ -1,0 +1,127 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ParentId } from "@nested-list-notes/outline/model";
+import { matchRanges } from "@nested-list-notes/outline/text-match";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { ChoiceRow } from "@/components/picker/choice-row";
+import { Field } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { itemLabel } from "@/core/item-label";
+import { currentAccount } from "@/core/open-account";
+import { zoomTo } from "@/core/zoom";
+import { useTree } from "@/hooks/use-tree";
+
+/** Up to this many rows, the sheet is only as tall as they are. */
+const SHORT = 12;
+/** How many rows show above the current one when a long list opens. */
+const LEAD_IN = 6;
+
+export interface ZoomChoice {
+  id: ParentId;
+  /** Shown before the label. */
+  level?: number;
+}
+
+interface ZoomListSheetProps {
+  title: string;
+  choices: readonly ZoomChoice[];
+  currentIndex: number;
+  onClose(): void;
+}
+
+/** A sheet of items to zoom into, which may be tens of thousands long. */
+export function ZoomListSheet({ title, choices, currentIndex, onClose }: ZoomListSheetProps) {
+  const currentId = choices[currentIndex]?.id;
+  const row = (choice: ZoomChoice, key?: number) => (
+    <ZoomRow key={key} {...choice} current={choice.id === currentId} onClose={onClose} />
+  );
+  const isLong = choices.length > SHORT;
+  return (
+    <Sheet fill={isLong} title={title} onClose={onClose}>
+      {isLong ? (
+        <LongList choices={choices} currentIndex={currentIndex} row={row} />
+      ) : (
+        <View className="-mx-4">{choices.map(row)}</View>
+      )}
+    </Sheet>
+  );
+}
+
+/** The choices whose text has every word of `query`, or whose level it is. */
+function narrowed(choices: readonly ZoomChoice[], query: string): ZoomChoice[] {
+  const { tree } = currentAccount();
+  const words = query.split(/\s+/);
+  return choices.filter(({ id, level }) => {
+    const text = (id !== null && tree.get(id)?.plainText) || "";
+    return String(level) === query || words.every((word) => matchRanges(text, word).length > 0);
+  });
+}
+
+interface LongListProps extends Pick<ZoomListSheetProps, "choices" | "currentIndex"> {
+  row(choice: ZoomChoice): ReactNode;
+}
+
+function LongList({ choices, currentIndex, row }: LongListProps) {
+  const { t } = useLingui();
+  const [typed, setTyped] = useState("");
+  const query = typed.trim();
+  return (
+    <>
+      <Field
+        hideLabel
+        label={t`Filter`}
+        placeholder={choices[0]?.level === undefined ? t`Filter` : t`Filter by text or level`}
+        className="px-4 pt-1 pb-2"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <FlashList
+        key={query}
+        data={query ? narrowed(choices, query) : choices}
+        initialScrollIndex={query || currentIndex <= LEAD_IN ? undefined : currentIndex - LEAD_IN}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => <>{row(item)}</>}
+        ListEmptyComponent={<Text tone="muted" className="px-5 py-4">{t`No item matches`}</Text>}
+      />
+    </>
+  );
+}
+
+interface ZoomRowProps extends ZoomChoice {
+  current: boolean;
+  onClose(): void;
+}
+
+function ZoomRow({ id, level, current, onClose }: ZoomRowProps) {
+  const { t } = useLingui();
+  const label = useTree((tree) => {
+    const item = id === null ? undefined : tree.get(id);
+    return item ? itemLabel(tree, item) : t`Root`;
+  });
+  return (
+    <ChoiceRow
+      current={current}
+      leading={
+        level === undefined ? null : (
+          <View aria-hidden className="h-8 min-w-8 justify-center rounded-md bg-muted px-1.5">
+            <Text variant="caption" tone="muted" className="text-center font-semibold">
+              {level}
+            </Text>
+          </View>
+        )
+      }
+      onPress={() => {
+        onClose();
+        zoomTo(id);
+      }}
+    >
+      <Text numberOfLines={1} className={current ? "font-semibold" : undefined}>
+        {label}
+      </Text>
+    </ChoiceRow>
+  );
+}
