@@ -9,7 +9,7 @@ export type SheetRequest =
   | { name: "ancestors" }
   | { name: "level"; parentId: ItemId | null }
   | { name: "view" }
-  | { name: "reference" }
+  | { name: "reference"; from: number }
   | { name: "link" }
   | { name: "sync" };
 

@@ -17,3 +17,11 @@ export function cleanHref(address: string): string | undefined {
     .trim();
   return /^(https?:\/\/[^\s/]|mailto:\S)/i.test(href) ? href : undefined;
 }
+
+/** As `cleanHref`, for an address that may have been typed without its scheme. */
+export function hrefOfTyped(typed: string): string | undefined {
+  const address = typed.trim();
+  if (/^[^\s@:/]+@[^\s@:/.]+\.[^\s@:/]+$/.test(address)) return cleanHref(`mailto:${address}`);
+  const isBare = /^[^\s@:/.]+\.[^\s@:/]+(:\d+)?(\/\S*)?$/.test(address);
+  return cleanHref(isBare ? `https://${address}` : address);
+}

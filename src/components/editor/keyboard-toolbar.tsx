@@ -1,0 +1,68 @@
+import { useLingui } from "@lingui/react/macro";
+import { STYLES } from "@nested-list-notes/outline/rich-text/spans";
+import Check from "lucide-react-native/icons/check";
+import { useSyncExternalStore } from "react";
+import { ScrollView, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import type { Command } from "@/core/commands/command";
+import { commandsAt } from "@/core/commands/table";
+import { editedText, stopEditing } from "@/core/editing";
+import { hasStyle } from "@/core/formatting";
+import { useTree } from "@/hooks/use-tree";
+import { useEditing } from "@/stores/editing-store";
+
+const target = () => ({ itemId: useEditing.getState().itemId });
+
+/** `read` depends on the tree and the selection, and the button redraws only when its answer changes. */
+function useEditorFlag(read: () => boolean | undefined): boolean | undefined {
+  useTree(read);
+  return useSyncExternalStore(useEditing.subscribe, read);
+}
+
+function ToolbarButton({ command }: { command: Command }) {
+  const { t } = useLingui();
+  const style = STYLES.find((each) => each === command.id);
+  const isEnabled = useEditorFlag(() => command.isEnabled?.(target()) ?? true);
+  const isOn = useEditorFlag(() => {
+    const text = style && editedText();
+    return text ? hasStyle(text, style) : undefined;
+  });
+  return (
+    <IconButton
+      icon={command.icon}
+      label={t(command.label)}
+      disabled={!isEnabled}
+      color={isOn ? "accent" : "foreground"}
+      className={isOn ? "bg-accent-soft" : undefined}
+      aria-pressed={isOn}
+      accessibilityState={{ selected: isOn }}
+      tabIndex={-1}
+      onPress={() => command.run(target())}
+    />
+  );
+}
+
+/** Stands above the keyboard while a row is being edited. */
+export function KeyboardToolbar() {
+  const { t } = useLingui();
+  const isEditing = useEditing((state) => state.itemId !== null);
+  if (!isEditing) return null;
+  return (
+    <View role="toolbar" aria-label={t`Editing`} className="border-border border-t bg-card">
+      <View className="max-w-full flex-row self-center px-1">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          className="shrink grow-0"
+        >
+          {commandsAt("toolbar").map((command) => (
+            <ToolbarButton key={command.id} command={command} />
+          ))}
+        </ScrollView>
+        <View className="my-2.5 w-px bg-border" />
+        <IconButton icon={Check} label={t`Done editing`} color="accent" onPress={stopEditing} />
+      </View>
+    </View>
+  );
+}

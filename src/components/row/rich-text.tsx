@@ -1,0 +1,53 @@
+import type { Item, ItemId } from "@nested-list-notes/outline/model";
+import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
+import { tagClasses } from "@/components/tags/tag-colors";
+import { zoomTo } from "@/core/zoom";
+import { useTagColor } from "@/hooks/use-tag-color";
+import { useTree } from "@/hooks/use-tree";
+import { InlineLink, InlineReference, InlineText } from "./controls";
+import {
+  type Run,
+  referenceClasses,
+  referenceWords,
+  runClasses,
+  runsOf,
+  type TextRun,
+} from "./text-runs";
+
+function Reference({ id }: { id: ItemId }) {
+  const isLive = useTree((tree) => tree.isLive(id));
+  const label = useTree((tree) => referenceText(tree, id, referenceWords()));
+  return (
+    <InlineReference
+      id={id}
+      className={referenceClasses(isLive)}
+      onPress={isLive ? () => zoomTo(id) : undefined}
+    >
+      {label}
+    </InlineReference>
+  );
+}
+
+function Tag({ run, tagId }: { run: TextRun; tagId: string }) {
+  const { text } = tagClasses(useTagColor(tagId));
+  return <InlineText className={`${runClasses(run)} ${text}`}>{run.text}</InlineText>;
+}
+
+function RunText({ run }: { run: Run }) {
+  if ("ref" in run) return <Reference id={run.ref} />;
+  if (run.tagId) return <Tag run={run} tagId={run.tagId} />;
+  const className = runClasses(run);
+  if (!run.href)
+    return className ? <InlineText className={className}>{run.text}</InlineText> : run.text;
+  return (
+    <InlineLink className={className} href={run.href}>
+      {run.text}
+    </InlineLink>
+  );
+}
+
+/** The item's formatted text, to be put inside a `Text` that sets its size and colour. */
+export function RichText({ item }: { item: Item }) {
+  if (item.content === item.plainText && item.tagIds.length === 0) return item.content;
+  return runsOf(item).map((run, index) => <RunText key={index} run={run} />);
+}

@@ -1,0 +1,78 @@
+import { t } from "@lingui/core/macro";
+import { setCollapsed } from "@nested-list-notes/outline/commands/structure";
+import type { ItemId } from "@nested-list-notes/outline/model";
+import { perform } from "@/core/edits";
+import { zoomTo } from "@/core/zoom";
+import { hasMouse } from "@/lib/pointer";
+import { openSheet } from "@/stores/sheet-store";
+import { RowButton, Shape } from "./controls";
+import { BULLET_WIDTH, CHEVRON_WIDTH, ROW_HEIGHT } from "./row-metrics";
+
+const ON_HOVER = hasMouse
+  ? "opacity-0 web:group-hover/row:opacity-100 web:group-focus-within/row:opacity-100"
+  : "";
+
+interface ButtonProps {
+  itemId: ItemId;
+  text: string;
+}
+
+interface FoldProps extends ButtonProps {
+  /** Whether the item has children that are not shown. */
+  folded: boolean;
+}
+
+export function Bullet({ itemId, text, folded }: FoldProps) {
+  return (
+    <RowButton
+      isBullet
+      label={t`Zoom into ${text}`}
+      className="rounded-full active:bg-accent-soft"
+      width={BULLET_WIDTH}
+      height={ROW_HEIGHT}
+      onPress={() => zoomTo(itemId)}
+    >
+      <Shape
+        className={`h-5 w-5 items-center justify-center rounded-full web:group-hover/button:bg-accent-soft ${folded ? "bg-border" : ""}`}
+      >
+        <Shape className="h-1.5 w-1.5 rounded-full bg-muted-foreground" />
+      </Shape>
+    </RowButton>
+  );
+}
+
+/** Beside the bullet for a mouse; for a thumb at the row's end, where there is room for it. */
+export function Chevron({ itemId, text, folded }: FoldProps) {
+  const place = hasMouse ? `-ml-6 pl-1.5 ${folded ? "" : ON_HOVER}` : "";
+  return (
+    <RowButton
+      label={folded ? t`Expand ${text}` : t`Collapse ${text}`}
+      className={`rounded-lg active:bg-muted ${place}`}
+      width={CHEVRON_WIDTH}
+      height={ROW_HEIGHT}
+      onPress={() => perform((context) => setCollapsed(context, itemId, !folded))}
+    >
+      <Shape
+        className={`h-[7px] w-[7px] border-muted-foreground border-r-[1.5px] border-b-[1.5px] ${folded ? "mr-0.5 -rotate-45" : "mb-1 rotate-45"}`}
+      />
+    </RowButton>
+  );
+}
+
+const DOT = "h-[3px] w-[3px] rounded-full bg-outline";
+
+export function RowMenu({ itemId, text }: ButtonProps) {
+  return (
+    <RowButton
+      label={t`Details of ${text}`}
+      className={`flex-row gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
+      width={ROW_HEIGHT}
+      height={ROW_HEIGHT}
+      onPress={() => openSheet({ name: "details", itemId })}
+    >
+      <Shape className={DOT} />
+      <Shape className={DOT} />
+      <Shape className={DOT} />
+    </RowButton>
+  );
+}

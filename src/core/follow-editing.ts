@@ -1,0 +1,78 @@
+import type { Item } from "@nested-list-notes/outline/model";
+import { diffText, offsetAfter } from "@nested-list-notes/outline/rich-text/diff";
+import { flatText, parseContent } from "@nested-list-notes/outline/rich-text/spans";
+import { useAccountStore } from "@/stores/account-store";
+import { useEditing } from "@/stores/editing-store";
+import { useSheets } from "@/stores/sheet-store";
+import { useZoom } from "@/stores/zoom-store";
+import { type EditedText, editedText, noteSelection, stopEditing } from "./editing";
+
+const TYPING_PAUSE_MS = 1000;
+
+function isFoldedAway({ tree, item }: EditedText): boolean {
+  const { zoomId } = useZoom.getState();
+  let node = tree.node(item.id) ?? null;
+  while (node && node.item.id !== zoomId) {
+    node = node.parent;
+    if (node?.item.collapsed && node.item.id !== zoomId) return true;
+  }
+  return false;
+}
+
+/** Keeps the selection beside the same words when something else has changed the text. */
+function carrySelection(previous: Item, { spans }: EditedText): void {
+  const { anchor, head } = useEditing.getState();
+  const change = diffText(flatText(parseContent(previous.content)), flatText(spans));
+  noteSelection(offsetAfter(change, anchor), offsetAfter(change, head));
+}
+
+/**
+ * Calls `show` whenever the editor may have something else to show: once a command has finished,
+ * and always before the next key. Editing stops when its row is deleted or folded away.
+ */
+export function followEditing(show: () => void): () => void {
+  let seen: { item: Item; placements: number; structure: number } | null = null;
+  let isDue = false;
+  let isStopped = false;
+
+  const catchUp = () => {
+    const text = editedText();
+    const { placements } = useEditing.getState();
+    const structure = text?.tree.structureVersion ?? 0;
+    if (!text || (structure !== seen?.structure && isFoldedAway(text))) stopEditing();
+    else if (seen?.placements === placements && seen.item.content !== text.item.content) {
+      carrySelection(seen.item, text);
+    }
+    seen = text && { item: text.item, placements, structure };
+    isDue = false;
+    if (!isStopped) show();
+  };
+  const schedule = () => {
+    if (isDue || (!seen && useEditing.getState().itemId === null)) return;
+    isDue = true;
+    void Promise.resolve().then(catchUp);
+  };
+
+  let leaveTree = useAccountStore.getState().account?.tree.subscribe(schedule);
+  const stops = [
+    useEditing.subscribe(schedule),
+    useSheets.subscribe(schedule),
+    useAccountStore.subscribe(({ account }) => {
+      leaveTree?.();
+      leaveTree = account?.tree.subscribe(schedule);
+      schedule();
+    }),
+  ];
+  schedule();
+  return () => {
+    isStopped = true;
+    leaveTree?.();
+    for (const stop of stops) stop();
+  };
+}
+
+/** A pull could replace the text under a word that the keyboard is still composing. */
+export function holdPullsUntilPause(): void {
+  const release = useAccountStore.getState().account?.replica.holdPulls();
+  if (release) setTimeout(release, TYPING_PAUSE_MS);
+}
