@@ -73,7 +73,8 @@ export function reversalOf(outline: Outline, changes: readonly Change[]): Revers
       }
     }
   }
-  return { differences: [...differences.values()], added };
+  const real = [...differences.values()].filter(({ after }) => Object.keys(after).length > 0);
+  return { differences: real, added };
 }
 
 /** The old values of the groups that still stand as the edit left them. */

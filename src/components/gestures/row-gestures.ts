@@ -8,8 +8,8 @@ import { Swipe } from "./swipe";
 const LONG_PRESS_MS = 350;
 /** A swipe begins once it has gone this far sideways, unless it first went this far up or down. */
 const SWIPE_SLOP = { x: 16, y: 10 };
-/** The strip at the left that belongs to the swipe back. */
-const BACK_EDGE = 24;
+/** The strip at either side that belongs to the swipes back and forward. */
+const SCREEN_EDGE = 24;
 /** The chevron and the bullet, before a row's text. */
 const HANDLE_WIDTH = 44;
 
@@ -35,7 +35,7 @@ export class RowGestures {
     const pan = Gesture.Pan()
       .activeOffsetX([-SWIPE_SLOP.x, SWIPE_SLOP.x])
       .failOffsetY([-SWIPE_SLOP.y, SWIPE_SLOP.y])
-      .hitSlop({ left: -BACK_EDGE })
+      .hitSlop({ left: -SCREEN_EDGE, right: -SCREEN_EDGE })
       .withTestId("swipe");
     // A mouse that moves sideways is selecting text.
     return this.drive(pan, (row, origin, isMouse) => (isMouse ? null : new Swipe(row.id, origin)));

@@ -107,7 +107,7 @@ export const structureCommands: Command[] = [
     id: "details",
     label: msg`Details`,
     icon: Ellipsis,
-    places: ["toolbar"],
+    places: ["toolbar", "view"],
     ...opening("details"),
   },
   {

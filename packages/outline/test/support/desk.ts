@@ -6,13 +6,17 @@ import { walk } from "../../src/tree-node";
 
 /** An outline with its history. It is drawn as text such as `a(b c) d`; each name is also an id. */
 export class Desk {
-  outline = new Outline();
-  tree = this.outline.tree;
-  history = new History(this.outline);
+  tree;
+  history;
   now = 1_800_000_000_000;
   private ids = 0;
 
-  constructor(drawing = "") {
+  constructor(
+    drawing = "",
+    readonly outline = new Outline(),
+  ) {
+    this.tree = outline.tree;
+    this.history = new History(outline);
     const parents = [null];
     const tokens = drawing.match(/[()]|[^()\s]+/g) ?? [];
     const keys = keysBetween(null, null, tokens.length);
