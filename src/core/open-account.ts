@@ -2,7 +2,7 @@ import type { Outline } from "@nested-list-notes/outline/outline";
 import { Replica } from "@nested-list-notes/sync/replica";
 import { DeviceStore } from "@nested-list-notes/sync/store/device-store";
 import type { Refusal } from "@nested-list-notes/sync/sync-loop";
-import axios from "axios";
+import { createHttp } from "@/lib/http";
 import { newId } from "@/lib/ids";
 import { takeLock } from "@/lib/lock";
 import { type AccountAddress, accountStorage, storageName } from "@/lib/storage";
@@ -30,10 +30,7 @@ function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
 function openReplica(address: AccountAddress, token?: string, onRefused?: Wanted["onRefused"]) {
   return Replica.open({
     storage: accountStorage(address),
-    http: axios.create({
-      baseURL: address.serverUrl,
-      headers: { Authorization: `Bearer ${token}` },
-    }),
+    http: createHttp(address.serverUrl, token),
     now: () => Date.now(),
     newId,
     onRefused,

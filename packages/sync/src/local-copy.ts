@@ -16,6 +16,11 @@ export interface Environment {
 
 const DEFAULTS = { item: makeItem("", {}), savedSearch: NO_CRITERIA, tag: {}, user: {} };
 
+/** An edit made after seeing another wins over it, whatever the clocks say. */
+function timeAfter(seen: Versioned | null | undefined, now: number): number {
+  return Math.max(now, (seen?.updatedAt ?? 0) + 1);
+}
+
 /** An account's outline on this device: what was pulled, and the changes that lie over it. */
 export class LocalCopy {
   readonly store: DeviceStore;
@@ -47,8 +52,7 @@ export class LocalCopy {
     const now = this.environment.now();
     const pending = changes.map((change) => {
       const current = this.currentOf(change);
-      // One more than the version in hand, so that it wins over that whatever the clocks say.
-      const updatedAt = Math.max(now, (current?.updatedAt ?? 0) + 1);
+      const updatedAt = timeAfter(current, now);
       const payload = wholeGroups(change, current ?? DEFAULTS[change.entity], updatedAt);
       const made = this.pending(
         { entity: change.entity, entityId: change.entityId, payload } as DatedChange,
@@ -102,22 +106,25 @@ export class LocalCopy {
   }
 
   retrySetAside(): void {
-    const { tree } = this.outline;
+    const now = this.environment.now();
     const placed = new Set<string>();
     const changes = withLatestValues(this.queue.takeSetAside()).map((change) => {
       const retried = { ...change, id: this.nextChangeId() };
       if (retried.entity !== "item") return retried;
-      const { entityId: id, payload } = retried;
+      const { entityId: id } = retried;
+      const pulled = this.overlay.pulledItem(id);
+      // It is what the user sees and may type on in, so it must win over the row beneath it.
+      const payload = { ...retried.payload, updatedAt: timeAfter(pulled, now) };
       // Text whose item or parent the server lacks goes where it is shown: under Root.
-      const isNew = !this.overlay.pulledItem(id) && !placed.has(id);
       const hasNoPlace = payload.parentId
-        ? !tree.get(payload.parentId)
-        : isNew && !payload.sortKey && payload.content !== undefined;
+        ? !this.overlay.item(payload.parentId)
+        : !pulled && !placed.has(id) && payload.content !== undefined;
       placed.add(id);
-      const sortKey = payload.sortKey ?? tree.get(id)?.sortKey;
-      return hasNoPlace
-        ? { ...retried, payload: { ...payload, parentId: null, sortKey } }
-        : retried;
+      const sortKey = payload.sortKey ?? this.overlay.item(id)?.sortKey;
+      return {
+        ...retried,
+        payload: hasNoPlace ? { ...payload, parentId: null, sortKey } : payload,
+      };
     });
     this.queue.add(changes);
     this.layQueue(new Map(), false);

@@ -68,18 +68,19 @@ export function rowsAfter(
 
 /**
  * Gives each change the values that later ones set, so that a fault which the user has since put
- * right is not sent again. Positions stay: a later parent may not exist yet.
+ * right is not sent again. Positions stay: a later parent may not exist yet. All get the first
+ * one's base, since what was pulled after it lay hidden beneath it.
  */
 export function withLatestValues(changes: readonly PendingChange[]): PendingChange[] {
   const latest = new Map<string, Fields>();
-  for (const { entity, entityId, payload } of changes) {
+  for (const { entity, entityId, payload, base } of changes) {
     const { parentId: _parent, sortKey: _key, updatedAt: _time, ...values } = payload as Fields;
-    latest.set(entity + entityId, { ...latest.get(entity + entityId), ...values });
+    latest.set(entity + entityId, { base, ...latest.get(entity + entityId), ...values });
   }
   return changes.map((change) => {
     const values = latest.get(change.entity + change.entityId) as Fields;
     const payload: Fields = { ...change.payload };
     for (const field of Object.keys(payload)) if (field in values) payload[field] = values[field];
-    return { ...change, payload } as PendingChange;
+    return { ...change, payload, base: values.base } as PendingChange;
   });
 }

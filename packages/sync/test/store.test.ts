@@ -249,6 +249,7 @@ describe("formats", () => {
     storage.values.set("format", "2").set("1/manifest", "of another kind");
     const before = new Map(storage.values);
     await expect(openTestReplica({ storage })).rejects.toThrow(NewerStoreError);
+    await DeviceStore.clear(storage, "unsent", () => "new");
     expect(storage.values).toEqual(before);
   });
 });

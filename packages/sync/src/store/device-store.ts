@@ -5,7 +5,7 @@ import { Lane } from "./lane";
 import { RowStore } from "./row-store";
 import { DamagedStoreError, removeAll, type Storage, within } from "./storage";
 
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 
 export class NewerStoreError extends Error {
   constructor() {
@@ -23,6 +23,11 @@ export interface OpenedStore {
 /** Keys start with `<generation>/`. The newest generation is in use; older ones were damaged. */
 function newestGeneration(keys: string[]): number {
   return keys.reduce((newest, key) => Math.max(newest, Number.parseInt(key, 10) || 0), 0);
+}
+
+async function isNewer(storage: Storage): Promise<boolean> {
+  const { format } = await storage.getMany(["format"]);
+  return Number(format) > STORE_FORMAT;
 }
 
 /**
@@ -51,11 +56,8 @@ export class DeviceStore {
 
   /** The caller must be the only writer of `storage`. */
   static async open(storage: Storage, newId: () => string): Promise<OpenedStore> {
-    const [keys, { format }] = await Promise.all([
-      storage.getAllKeys(),
-      storage.getMany(["format"]),
-    ]);
-    if (Number(format) > STORE_FORMAT) throw new NewerStoreError();
+    const [keys, newer] = await Promise.all([storage.getAllKeys(), isNewer(storage)]);
+    if (newer) throw new NewerStoreError();
     const generation = newestGeneration(keys);
     if (generation === 0) return DeviceStore.begin(storage, 1, newId());
 
@@ -77,6 +79,8 @@ export class DeviceStore {
 
   /** Removes everything but the changes that the server lacks, if those are to be kept. */
   static async clear(storage: Storage, keep: "unsent" | "nothing", newId: () => string) {
+    // This version can't tell which part of a newer store is unsent.
+    if (keep === "unsent" && (await isNewer(storage))) return;
     const keys = await storage.getAllKeys();
     const newest = newestGeneration(keys);
     if (keep === "unsent" && newest > 0) await DeviceStore.begin(storage, newest + 1, newId());
