@@ -33,7 +33,8 @@ const KOTLIN = `
     }
     val isShortcut = when {
       key == null || (focus is android.widget.EditText && !inRow) -> false
-      key == "Tab" -> inRow
+      key == "Tab" -> inRow && !event.isAltPressed
+      event.isAltPressed -> key.startsWith("Arrow")
       // Selecting all and the clipboard stay the system's.
       else -> event.isCtrlPressed && (event.isShiftPressed || key !in setOf("a", "c", "v", "x"))
     }

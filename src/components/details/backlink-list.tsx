@@ -1,35 +1,28 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
-import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
 import CornerUpLeft from "lucide-react-native/icons/corner-up-left";
 import { useState } from "react";
 import { useShallow } from "zustand/shallow";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { zoomTo } from "@/core/zoom";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 import { closeSheet } from "@/stores/sheet-store";
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 50;
-const LONGEST_LABEL = 120;
 
 interface ItemProps {
   itemId: ItemId;
 }
 
 function Backlink({ itemId }: ItemProps) {
-  const { t } = useLingui();
-  const words = { deleted: t`(deleted item)`, untitled: t`Untitled` };
-  const text = useTree((tree) => {
-    const item = tree.get(itemId);
-    return item ? displayText(tree, item, words) : "";
-  });
+  const label = useItemLabel(itemId);
   const open = () => {
     closeSheet();
     zoomTo(itemId);
   };
-  const label = text.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL)}…` : text;
   return <CardRow icon={CornerUpLeft} label={label} onPress={open} />;
 }
 

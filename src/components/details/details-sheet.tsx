@@ -1,11 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import { setKind } from "@nested-list-notes/outline/commands/tasks";
-import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
 import { useEffect } from "react";
 import { DatesSection } from "@/components/dates/dates-section";
 import { Segmented } from "@/components/ui/segmented";
 import { Sheet } from "@/components/ui/sheet";
 import { perform } from "@/core/edits";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 import type { SheetProps } from "@/stores/sheet-store";
 import { BacklinkList } from "./backlink-list";
@@ -15,8 +15,7 @@ import { TagsEditor } from "./tags-editor";
 export function DetailsSheet({ itemId, onClose }: SheetProps<"details">) {
   const { t } = useLingui();
   const item = useTree((tree) => (tree.isLive(itemId) ? tree.get(itemId) : undefined));
-  const words = { deleted: t`(deleted item)`, untitled: t`Untitled` };
-  const title = useTree((tree) => referenceText(tree, itemId, words));
+  const title = useItemLabel(itemId);
 
   // Another device may delete the item while this is open.
   useEffect(() => {

@@ -1,7 +1,5 @@
-import { useLingui } from "@lingui/react/macro";
-import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
 import { Text, View } from "react-native";
-import { useTree } from "@/hooks/use-tree";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { type DragPicture, useDrag } from "@/stores/drag-store";
 
 /** Far enough above the pointer that a finger doesn't cover the label. */
@@ -9,9 +7,7 @@ const LABEL_LIFT = 60;
 const LABEL_WIDTH = 200;
 
 function DragLabel({ itemId, pointer, isRefused }: DragPicture) {
-  const { t } = useLingui();
-  const words = { deleted: t`(deleted item)`, untitled: t`Untitled` };
-  const text = useTree((tree) => referenceText(tree, itemId, words));
+  const text = useItemLabel(itemId);
   const left = Math.max(8, pointer.x - LABEL_WIDTH / 2);
   return (
     <View
