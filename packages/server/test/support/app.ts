@@ -22,7 +22,12 @@ export async function createTestApp({
 } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "nested-list-notes-"));
   const isNew = database === "postgres" && !given.DATABASE_URL;
-  const env = { DATA_DIR: folder, ...(isNew && (await newDatabase(database))), ...given };
+  const env = {
+    DATA_DIR: folder,
+    THROTTLE_LIMIT: "100000",
+    ...(isNew && (await newDatabase(database))),
+    ...given,
+  };
   const config = readConfig(env);
   const store = await (database === "memory" ? openSqlite(":memory:") : openStore(config));
   const services = { ...store, config, now };
