@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AccountGate } from "@/components/sync/account-gate";
+import { linking } from "@/core/linking";
 import { useColor } from "@/hooks/use-color";
 import { ACCOUNT_PATHS, AUTH_PATHS } from "@/lib/account-routes";
 import { navigationRef, PAGE_PATHS, type StackParams } from "@/lib/navigation";
@@ -24,7 +25,12 @@ export function Navigator() {
     colors: { ...DefaultTheme.colors, background, card: background },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      {...linking}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signedIn ? (
           <Stack.Group screenLayout={({ children }) => <AccountGate>{children}</AccountGate>}>

@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { FailureBoundary } from "@/components/navigation/failure";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/toast-host";
+import { useShortcuts } from "@/hooks/use-shortcuts";
 import { useSheets } from "@/stores/sheet-store";
 import { Background } from "./background";
 import { Navigator } from "./navigator";
@@ -23,6 +24,7 @@ function BehindSheets({ children }: { children: ReactNode }) {
 }
 
 export function Root() {
+  useShortcuts();
   return (
     <I18nProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

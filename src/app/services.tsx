@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { GestureHost } from "@/components/gestures/gesture-host";
 import { keepAppOffline } from "@/core/offline-app";
 
 /** What runs beside the screens for as long as the app does. */
@@ -6,5 +7,5 @@ export function Services() {
   useEffect(() => {
     keepAppOffline();
   }, []);
-  return null;
+  return <GestureHost />;
 }

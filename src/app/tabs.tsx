@@ -9,7 +9,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs() {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior="none"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -26,3 +26,4 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest"),
 );
+jest.mock("react-native-key-command", () => require("./key-command"));

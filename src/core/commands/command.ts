@@ -1,15 +1,7 @@
 import type { MessageDescriptor } from "@lingui/core";
 import type { ItemId } from "@nested-list-notes/outline/model";
 import type { LucideIcon } from "lucide-react-native";
-
-export interface Shortcut {
-  /** As in `KeyboardEvent.key`, with letters in lower case. */
-  key: string;
-  /** ⌘ on Apple's platforms, Ctrl elsewhere. */
-  mod?: boolean;
-  shift?: boolean;
-  alt?: boolean;
-}
+import type { Shortcut } from "@/lib/key-press";
 
 export interface CommandTarget {
   /** The item that is being edited, or whose menu is open. */
