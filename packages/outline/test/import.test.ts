@@ -172,6 +172,7 @@ describe("refusals", () => {
     ["invalid JSON", "{a: 1}", { kind: "invalidJson" }],
     ["other JSON", '[{"id": "a"}]', { kind: "foreignJson" }],
     ["a newer version", json("new shape", { version: 2 }), { kind: "newerVersion", version: 2 }],
+    ["a version in quotes", json([], { version: "1" }), { field: "version" }],
     ["a wrong field", json([item("a", null, { dueAt: "soon" })]), { field: "items[0].dueAt" }],
     ["a repeated id", json([item("a"), item("a")]), { kind: "repeatedId", id: "a" }],
     ["a loop", json([item("a"), item("b", "c"), item("c", "b")]), { kind: "loop" }],

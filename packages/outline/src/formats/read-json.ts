@@ -6,7 +6,8 @@ import type { Imported, ImportedItem } from "./imported";
 import { importedContent } from "./imported-content";
 import { JSON_FORMAT, JSON_VERSION } from "./json-format";
 
-const headSchema = z.object({ format: z.literal(JSON_FORMAT), version: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(JSON_FORMAT) });
+const versionSchema = z.object({ version: z.int().min(1) });
 
 /** The lists are checked entry by entry, which can pause, and stops at the first fault. */
 const bodySchema = z.object({
@@ -45,8 +46,8 @@ function parse(text: string): unknown {
 
 export function* readJson(text: string): Job<Imported> {
   const document = parse(text);
-  const version = headSchema.safeParse(document).data?.version;
-  if (version === undefined) throw new ImportError({ kind: "foreignJson" });
+  if (!formatSchema.safeParse(document).success) throw new ImportError({ kind: "foreignJson" });
+  const { version } = check(versionSchema, document);
   if (version > JSON_VERSION) throw new ImportError({ kind: "newerVersion", version });
 
   const body = check(bodySchema, document);
