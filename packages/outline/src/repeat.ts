@@ -4,9 +4,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { dateFields, dateOf, dayOf, dayStart, isDueBeforeStart, type LocalDate } from "./dates";
-import type { Day, ItemDates, RepeatRule as Stored } from "./model";
-
-type RepeatRule = Stored & { startAnchorDay?: number };
+import type { Day, ItemDates, RepeatRule } from "./model";
 
 export const MAX_INTERVAL = 365;
 const MINUTE = 60_000;

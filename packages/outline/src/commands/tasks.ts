@@ -63,7 +63,7 @@ export function datesProblem(
 function patchedRule(context: EditContext, item: Item, patch: DatesPatch): RepeatRule | null {
   const { repeat = item.repeatRule } = patch;
   if (!repeat) return null;
-  const rule: RepeatRule & { startAnchorDay?: number } = {
+  const rule: RepeatRule = {
     ...repeat,
     id: item.repeatRule?.id ?? context.newId(),
   };
