@@ -18,11 +18,11 @@ export function SyncIndicator() {
       role="button"
       aria-label={t(label)}
       onPress={() => openSheet({ name: "sync" })}
-      className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-lg px-2 hover:bg-muted active:bg-muted"
+      className="min-h-11 min-w-11 items-center justify-center rounded-lg hover:bg-muted active:bg-muted"
     >
       <Icon icon={icon} color={isError ? "destructive" : "muted-foreground"} />
       {isError || state === "offline" ? (
-        <Text variant="small" tone={isError ? "destructive" : "muted"}>
+        <Text variant="caption" maxFontSizeMultiplier={1.2} tone={isError ? "destructive" : "muted"}>
           {t(name)}
         </Text>
       ) : null}
