@@ -7,26 +7,19 @@ import {
   planImport,
 } from "@nested-list-notes/outline/formats/import";
 import { ImportError, MAX_IMPORT_BYTES } from "@nested-list-notes/outline/formats/import-error";
-import type { Outline } from "@nested-list-notes/outline/outline";
 import { formatAs } from "@/lib/date-format";
 import { saveFile } from "@/lib/files";
 import { newId } from "@/lib/ids";
 import type { PickedFile } from "@/lib/picked-file";
 import { useAccountStore } from "@/stores/account-store";
-import { commitTyping } from "./editing";
 import { perform } from "./edits";
 import { currentAccount } from "./open-account";
 import { runJob } from "./run-job";
 
 export type OnProgress = (share: number) => void;
 
-function openOutline(): Outline {
-  commitTyping();
-  return currentAccount().outline;
-}
-
 /** Saves the zip. `outline` may be that of an account which is not open. */
-export async function exportOutline(outline = openOutline(), onProgress?: OnProgress) {
+export async function exportOutline(outline = currentAccount().outline, onProgress?: OnProgress) {
   const now = Date.now();
   const bytes = await runJob(exportZip(outline, now), onProgress);
   await saveFile(`nested-list-notes-${dayOf(now)}.zip`, bytes, "application/zip");
@@ -35,7 +28,7 @@ export async function exportOutline(outline = openOutline(), onProgress?: OnProg
 /** Saves the account's details with all of its content, as JSON that Import reads too. */
 export async function downloadMyData(details: object): Promise<void> {
   const now = Date.now();
-  const bytes = await runJob(exportAccount(openOutline(), now, details));
+  const bytes = await runJob(exportAccount(currentAccount().outline, now, details));
   await saveFile(`nested-list-notes-account-${dayOf(now)}.json`, bytes, "application/json");
 }
 

@@ -1,0 +1,60 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ItemId } from "@nested-list-notes/outline/model";
+import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
+import X from "lucide-react-native/icons/x";
+import { ScrollView, View } from "react-native";
+import { Chip } from "@/components/ui/chip";
+import { useTree } from "@/hooks/use-tree";
+import { excerpt } from "@/lib/excerpt";
+import { setCriteria, useSearch } from "@/stores/search-store";
+import { useZoom } from "@/stores/zoom-store";
+import { activeFilters } from "./active-filters";
+
+interface BranchChipProps {
+  branchId: ItemId;
+  isHeld: boolean;
+}
+
+function BranchChip({ branchId, isHeld }: BranchChipProps) {
+  const { t } = useLingui();
+  const text = useTree((tree) => {
+    const item = tree.get(branchId);
+    return item ? excerpt(displayText(tree, item)) : "";
+  });
+  const branch = text || t`Untitled`;
+  return (
+    <Chip
+      label={t`Only in “${branch}”`}
+      selected={isHeld}
+      onPress={() => useSearch.setState({ withinId: isHeld ? null : branchId })}
+    />
+  );
+}
+
+/** What narrows the search, each with a way out, and the zoomed branch on offer. */
+export function FilterChips() {
+  const { t } = useLingui();
+  const filters = activeFilters(useSearch((state) => state.criteria));
+  const withinId = useSearch((state) => state.withinId);
+  const branchId = useZoom((state) => withinId ?? state.zoomId);
+  if (filters.length === 0 && branchId === null) return null;
+
+  return (
+    <View>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <View className="flex-row gap-2 px-4">
+          {branchId === null ? null : <BranchChip branchId={branchId} isHeld={withinId !== null} />}
+          {filters.map(({ label, off }) => (
+            <Chip
+              key={label}
+              label={label}
+              fullLabel={t`Remove the filter ${label}`}
+              icon={X}
+              onPress={() => setCriteria(off)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
