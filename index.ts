@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import "./src/global.css";
+import "./src/widgets/publish";
 import { Root } from "./src/app/root";
 import { startApp } from "./src/core/start";
 

@@ -1,5 +1,6 @@
 // All that the outline's first paint can do without. On the web this is a second script.
 
+import { config } from "zod";
 import { AncestorsSheet } from "@/components/breadcrumb/ancestors-sheet";
 import { LevelSheet } from "@/components/breadcrumb/level-sheet";
 import { DetailsSheet } from "@/components/details/details-sheet";
@@ -17,6 +18,9 @@ import { TagsScreen } from "./search/tags-screen";
 import { PurchaseScreen } from "./settings/purchase-screen";
 import { SettingsScreen } from "./settings/settings-screen";
 import { ShortcutsScreen } from "./settings/shortcuts-screen";
+
+// Otherwise zod tries `new Function`, which the content security policy reports.
+config({ jitless: true });
 
 export { Services } from "./services";
 
