@@ -103,12 +103,12 @@ export class ItemMerge {
     this.tree.put(item, write.stamp);
   }
 
-  /** A text that loses to one it has not seen goes to the item's copy, by this same rule. */
+  /** A text that loses goes to the item's copy, by this same rule. */
   private async mergeText(item: ItemEntry, content: string, write: Write): Promise<void> {
     let target = item;
     while (
       target.fields.erased ||
-      (this.clashes(target, content, write) && !wins(write, target.versions.text))
+      (target.fields.content !== content && !wins(write, target.versions.text))
     ) {
       if (content === "") return;
       const copyId = copyIdFor(target.id, write);
@@ -119,10 +119,10 @@ export class ItemMerge {
     }
 
     const stored = target.versions.text;
-    if (stored && target.fields.content !== "" && this.clashes(target, content, write)) {
-      this.addCopy(randomUUID(), target, target.fields.content, stored, write);
-    }
     const before = target.fields.content;
+    if (stored && isUnseen(stored, write) && before !== content && before !== "") {
+      this.addCopy(randomUUID(), target, before, stored, write);
+    }
     mergeGroup(target, "text", ITEM_GROUPS.text, { content }, write);
     if (target !== item) {
       this.tree.put(target, write.stamp);
@@ -131,10 +131,6 @@ export class ItemMerge {
       // Whoever edits a copy has made it their own.
       item.fields.conflictCopy = false;
     }
-  }
-
-  private clashes(item: ItemEntry, content: string, write: Write): boolean {
-    return isUnseen(item.versions.text, write) && item.fields.content !== content;
   }
 
   /** Puts a losing text just below `original`, or under Root where that was erased. */
