@@ -33,13 +33,14 @@ async function createContentTables(db: AnyDb): Promise<void> {
   await db.schema
     .createIndex("records_by_parent")
     .on("records")
-    .columns(["parent_id", "user_id"])
+    .column("parent_id")
+    .where("parent_id", "is not", null)
     .execute();
 
   await ownedTable(db, "applied_changes")
     .addColumn("device_id", "text", (column) => column.notNull())
     .addColumn("id", "text", (column) => column.notNull())
-    .addPrimaryKeyConstraint("applied_changes_key", ["id", "user_id", "device_id"])
+    .addPrimaryKeyConstraint("applied_changes_key", ["user_id", "device_id", "id"])
     .execute();
   await db.schema
     .createIndex("applied_changes_by_stamp")

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import type { PullQuery } from "@nested-list-notes/sync/wire";
+import { readUser } from "../account/users";
 import type { Db } from "../db/schema";
-import type { UserRow } from "../db/stamps";
+import { lockUser, type UserRow } from "../db/stamps";
 import { ApiError } from "../errors";
 
 /** Ends the user's epoch at the last stamp that this database holds. */
@@ -31,4 +33,17 @@ export async function restoredError(
     epoch: user.epoch,
     restoredStamp,
   });
+}
+
+/** Refuses a device that knows a history which this database does not. */
+export async function checkHistory(db: Db, user: UserRow, { since, epoch }: PullQuery) {
+  if ((epoch ?? user.epoch) === user.epoch && since <= user.last_stamp) return;
+  if (epoch === user.epoch) {
+    // The files were put back without `restore`. The account's other devices must hear of it too.
+    await db.transaction().execute(async (trx) => {
+      const locked = await lockUser(trx, user.id);
+      if (locked.epoch === epoch) await beginEpoch(trx, locked);
+    });
+  }
+  throw await restoredError(db, await readUser(db, user.id), epoch);
 }

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { Db } from "../db/schema";
 import { lockUser, nextStamp } from "../db/stamps";
 import { ApiError } from "../errors";
-import { batches, blankEntry, loadEntries, recordsOf, saveEntries } from "./rows";
+import { batches, blankEntry, loadEntries, ownedBy, saveEntries } from "./rows";
 import { WorkingTree } from "./working-tree";
 
 /** Another device may have brought an item back since this one showed it as deleted. */
@@ -35,10 +35,10 @@ async function withDescendants(trx: Db, userId: string, tops: ItemId[]): Promise
     const { rows } = await sql<{ id: ItemId }>`
       with recursive branch as (
         select id from records
-        where id in (${sql.join(starts)}) and user_id = ${userId} and entity = 'item' and erased = 0
+        where id in (${sql.join(starts)}) and ${ownedBy(userId)} and entity = 'item' and erased = 0
         union
         select records.id from branch cross join records
-        where parent_id = branch.id and user_id = ${userId}
+        where parent_id = branch.id and ${ownedBy(userId)}
       )
       select id from branch`.execute(trx);
     for (const { id } of rows) found.add(id);
@@ -62,7 +62,9 @@ export async function eraseItems(trx: Db, userId: string, ids: ItemId[], now: nu
     await saveEntries(trx, userId, "item", tombstones);
   }
   for (const batch of batches(ids)) {
-    const left = await recordsOf(trx, userId)
+    const left = await trx
+      .selectFrom("records")
+      .where(ownedBy(userId))
       .select("id")
       .where("parent_id", "in", batch)
       .execute();

@@ -1,41 +1,27 @@
-import type { PullQuery, PullReply } from "@nested-list-notes/sync/wire";
+import type { PullReply } from "@nested-list-notes/sync/wire";
 import { sql } from "kysely";
 import { readUser, toUser } from "../account/users";
-import type { Db, Entity } from "../db/schema";
-import { lockUser, type UserRow } from "../db/stamps";
-import { beginEpoch, restoredError } from "./epochs";
+import type { Db, Entity, RecordRow } from "../db/schema";
+import type { UserRow } from "../db/stamps";
 import { recordsOf } from "./rows";
 
 export const PAGE_ROWS = 5000;
 const PAGE_BYTES = 4 * 1024 * 1024;
 
-/** Refuses a device that knows a history which this database does not. */
-export async function checkHistory(db: Db, user: UserRow, { since, epoch }: PullQuery) {
-  if ((epoch ?? user.epoch) === user.epoch && since <= user.last_stamp) return;
-  if (epoch === user.epoch) {
-    // The files were put back without `restore`. The account's other devices must hear of it too.
-    await db.transaction().execute(async (trx) => {
-      const locked = await lockUser(trx, user.id);
-      if (locked.epoch === epoch) await beginEpoch(trx, locked);
-    });
-  }
-  throw await restoredError(db, await readUser(db, user.id), epoch);
-}
-
-/** The stamp at which a page must end, or `null` if all that is left fits. */
-async function findPageEnd(db: Db, userId: string, since: number, pageRows: number) {
-  const rows = await recordsOf(db, userId)
-    .select(["stamp", sql<number>`octet_length(body)`.as("bytes")])
-    .where("stamp", ">", since)
-    .orderBy("stamp")
-    .limit(pageRows + 1)
-    .execute();
-  let total = 0;
-  for (const [index, { stamp, bytes }] of rows.slice(0, -1).entries()) {
-    total += bytes;
-    if (index + 1 === pageRows || total >= PAGE_BYTES) return stamp;
-  }
-  return null;
+/** One statement, so that the last page completes the state of one moment, never half a push. */
+async function readRows(db: Db, userId: string, since: number, pageRows: number) {
+  const { rows } = await sql<Pick<RecordRow, "entity" | "stamp" | "body"> & { bytes: number }>`
+    with next as (
+      select stamp, octet_length(body) as bytes from records
+      where user_id = ${userId} and stamp > ${since} order by stamp limit ${pageRows}
+    ), running as (
+      select stamp, sum(bytes) over (order by stamp) - bytes as bytes_before from next
+    )
+    select entity, stamp, body, octet_length(body) as bytes from records
+    where user_id = ${userId} and stamp > ${since} and stamp <= coalesce(
+      (select max(stamp) from running where bytes_before < ${PAGE_BYTES}), ${since})
+    order by stamp`.execute(db);
+  return rows;
 }
 
 async function countAfter(db: Db, userId: string, stamp: number): Promise<number> {
@@ -46,37 +32,36 @@ async function countAfter(db: Db, userId: string, stamp: number): Promise<number
   return count;
 }
 
-/** One page of a pull, as JSON. Rows are stored as they are sent, so none is parsed. */
-export function readPullPage(db: Db, userId: string, since: number, pageRows: number) {
-  // The rows and the cursor must be of one moment, or a device could be left half a push.
-  const snapshot = db.transaction().setIsolationLevel("repeatable read");
-  return snapshot.execute(async (trx): Promise<string> => {
-    const user = await readUser(trx, userId);
-    const end = await findPageEnd(trx, userId, since, pageRows);
-    const remaining = end === null ? 0 : await countAfter(trx, userId, end);
-    const cursor = end !== null && remaining > 0 ? end : user.last_stamp;
-    const rows = await recordsOf(trx, userId)
-      .select(["entity", "body"])
-      .where("stamp", ">", since)
-      .where("stamp", "<=", cursor)
-      .orderBy("stamp")
-      .execute();
+/**
+ * One page of a pull, as JSON. Rows are stored as they are sent, so none is parsed. `known` is the
+ * user's row as it was read before this call.
+ */
+export async function readPullPage(db: Db, known: UserRow, since: number, pageRows: number) {
+  const rows = known.last_stamp > since ? await readRows(db, known.id, since, pageRows) : [];
+  const bodies: Record<Entity, string[]> = { item: [], tag: [], savedSearch: [] };
+  let bytes = 0;
+  for (const row of rows) {
+    bodies[row.entity].push(row.body);
+    bytes += row.bytes;
+  }
+  const end = rows.at(-1)?.stamp ?? since;
+  const isFull = rows.length >= pageRows || bytes >= PAGE_BYTES;
+  const remaining = isFull ? await countAfter(db, known.id, end) : 0;
+  // Rows newer than `known` take the cursor past whatever changed in the user's record meanwhile.
+  const user = end > known.last_stamp ? await readUser(db, known.id) : known;
 
-    const bodies: Record<Entity, string[]> = { item: [], tag: [], savedSearch: [] };
-    for (const { entity, body } of rows) bodies[entity].push(body);
-    const version = {
-      updatedAt: user.theme_updated_at,
-      deviceId: user.theme_device_id,
-      stamp: user.stamp,
-    };
-    const rest: Omit<PullReply, "items" | "tags" | "savedSearches"> = {
-      user: since === 0 || user.stamp > since ? { ...toUser(user), ...version } : null,
-      cursor,
-      more: remaining > 0,
-      remaining: remaining || undefined,
-      epoch: user.epoch,
-    };
-    const lists = `"items":[${bodies.item}],"tags":[${bodies.tag}],"savedSearches":[${bodies.savedSearch}]`;
-    return `{${lists},${JSON.stringify(rest).slice(1)}`;
-  });
+  const version = {
+    updatedAt: user.theme_updated_at,
+    deviceId: user.theme_device_id,
+    stamp: user.stamp,
+  };
+  const rest: Omit<PullReply, "items" | "tags" | "savedSearches"> = {
+    user: since === 0 || user.stamp > since ? { ...toUser(user), ...version } : null,
+    cursor: remaining > 0 ? end : Math.max(end, known.last_stamp),
+    more: remaining > 0,
+    remaining: remaining || undefined,
+    epoch: known.epoch,
+  };
+  const lists = `"items":[${bodies.item}],"tags":[${bodies.tag}],"savedSearches":[${bodies.savedSearch}]`;
+  return `{${lists},${JSON.stringify(rest).slice(1)}`;
 }

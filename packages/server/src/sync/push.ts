@@ -2,7 +2,7 @@ import { SAVED_SEARCH_GROUPS } from "@nested-list-notes/outline/model";
 import type { Notice, PendingChange, PushRequest } from "@nested-list-notes/sync/wire";
 import type { Db, Entity } from "../db/schema";
 import { lockUser, nextStamp } from "../db/stamps";
-import { AppliedChanges } from "./applied-changes";
+import { claimChanges } from "./applied-changes";
 import { restoredError } from "./epochs";
 import { ItemMerge } from "./item-merge";
 import { Refusal, requireFields } from "./refusal";
@@ -41,13 +41,13 @@ async function loadNamed<E extends Entity>(
 export async function applyPush(
   trx: Db,
   userId: string,
-  { deviceId, epoch, changes: sent }: PushRequest,
+  push: PushRequest,
   now: number,
 ): Promise<Notice[]> {
+  const { deviceId, epoch } = push;
   const user = await lockUser(trx, userId);
   if (epoch !== undefined && epoch !== user.epoch) throw await restoredError(trx, user, epoch);
-  const applied = new AppliedChanges(trx, { user_id: userId, device_id: deviceId });
-  const changes = await applied.leaveOutApplied(sent);
+  const changes = await claimChanges(trx, userId, push, nextStamp(user.last_stamp, now));
   if (changes.length === 0) return [];
 
   const tree = await loadTree(trx, userId, changes);
@@ -94,7 +94,6 @@ export async function applyPush(
   await tree.save();
   await saveEntries(trx, userId, "tag", [...tags.values()]);
   await saveEntries(trx, userId, "savedSearch", [...searches.values()]);
-  await applied.record(changes, user.last_stamp);
   const { last_stamp, stamp, theme, theme_updated_at, theme_device_id } = user;
   await trx
     .updateTable("users")

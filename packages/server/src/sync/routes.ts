@@ -7,26 +7,19 @@ import {
 } from "@nested-list-notes/sync/schemas";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { authenticate } from "../account/authenticate";
-import { readUser } from "../account/users";
 import type { Services } from "../services";
 import { eraseBranches } from "./erase";
-import { checkHistory, PAGE_ROWS, readPullPage } from "./pull";
+import { PAGE_ROWS, readPullPage } from "./pull";
 import { applyPush } from "./push";
 import { readPush } from "./read-push";
-
-const MAX_WAIT_SECONDS = 60;
+import { holdPulls } from "./waiting-pull";
 
 export const syncRoutes: FastifyPluginAsyncZod<{ services: Services; pageSize?: number }> = async (
   app,
   { services, pageSize = PAGE_ROWS },
 ) => {
   const { db, wakeUps, now } = services;
-  let isClosing = false;
-  app.addHook("preClose", async () => {
-    isClosing = true;
-    wakeUps.deliverToAll();
-  });
+  const waitForNews = holdPulls(app, services);
 
   app.post(
     "/sync/push",
@@ -61,34 +54,8 @@ export const syncRoutes: FastifyPluginAsyncZod<{ services: Services; pageSize?: 
       },
     },
     async (request, reply) => {
-      const { auth, query } = request;
-      let isOver = query.wait === 0;
-      let wake = () => {};
-      const end = () => {
-        isOver = true;
-        wake();
-      };
-      const timer = setTimeout(end, Math.min(query.wait, MAX_WAIT_SECONDS) * 1000);
-      const stopListening = wakeUps.listen(auth.userId, () => wake());
-      reply.raw.once("close", end);
-      try {
-        for (;;) {
-          // Armed before the look, so that nothing falls between the two.
-          const woken = new Promise<void>((resolve) => {
-            wake = resolve;
-          });
-          if (query.wait > 0) await authenticate(services, request);
-          const user = await readUser(db, auth.userId);
-          await checkHistory(db, user, query);
-          if (user.last_stamp > query.since || isOver || isClosing) break;
-          await woken;
-        }
-      } finally {
-        clearTimeout(timer);
-        stopListening();
-        if (isClosing) reply.header("connection", "close");
-      }
-      const page = await readPullPage(db, auth.userId, query.since, pageSize);
+      const user = await waitForNews(request, reply);
+      const page = await readPullPage(db, user, request.query.since, pageSize);
       // Fastify sends a string as it is, past the schema that describes it.
       return reply.type("application/json; charset=utf-8").send(page as never);
     },

@@ -3,6 +3,7 @@ import {
   NO_CRITERIA,
   type SavedSearchFields,
 } from "@nested-list-notes/outline/model";
+import { sql } from "kysely";
 import type { Db, Entity, RecordRow } from "../db/schema";
 import type { Entry, Version } from "./versions";
 
@@ -107,6 +108,14 @@ export function recordsOf(db: Db, userId: string) {
   return db.selectFrom("records").where("user_id", "=", userId);
 }
 
+/**
+ * For looking rows up by id or parent. The empty string keeps the planner off the index that starts
+ * with the user, which PostgreSQL would scan whole until it has learnt how large the account is.
+ */
+export function ownedBy(userId: string) {
+  return sql<boolean>`user_id || '' = ${userId}`;
+}
+
 export async function loadEntries<E extends Entity>(
   db: Db,
   userId: string,
@@ -115,8 +124,10 @@ export async function loadEntries<E extends Entity>(
 ): Promise<Entry<FieldsOf[E]>[]> {
   const entries = [];
   for (const batch of batches(ids)) {
-    const rows = await recordsOf(db, userId)
+    const rows = await db
+      .selectFrom("records")
       .select(["body", "versions"])
+      .where(ownedBy(userId))
       .where("entity", "=", entity as Entity)
       .where("id", "in", batch)
       .execute();

@@ -1,7 +1,15 @@
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
 import { sql } from "kysely";
 import type { Db } from "../db/schema";
-import { batches, loadEntries, recordsOf, type StoredItem, saveEntries, toEntry } from "./rows";
+import {
+  batches,
+  loadEntries,
+  ownedBy,
+  recordsOf,
+  type StoredItem,
+  saveEntries,
+  toEntry,
+} from "./rows";
 import type { Entry } from "./versions";
 
 export type ItemEntry = Entry<StoredItem>;
@@ -100,10 +108,10 @@ export class WorkingTree {
     const { rows } = await sql<{ id: ItemId; parent_id: ParentId; deleted: number }>`
       with recursive path as (
         select id, parent_id, deleted from records
-        where id in (${sql.join(starts)}) and user_id = ${this.userId} and entity = 'item'
+        where id in (${sql.join(starts)}) and ${ownedBy(this.userId)} and entity = 'item'
         union
         select records.id, records.parent_id, records.deleted from path cross join records
-        where records.id = path.parent_id and user_id = ${this.userId} and entity = 'item'
+        where records.id = path.parent_id and ${ownedBy(this.userId)} and entity = 'item'
       )
       select * from path`.execute(this.db);
     return rows;
