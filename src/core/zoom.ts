@@ -5,7 +5,7 @@ import { zoomPath } from "@/lib/paths";
 import { trail } from "@/lib/trail";
 import { useAccountStore } from "@/stores/account-store";
 import { useZoom } from "@/stores/zoom-store";
-import { commitTyping, currentCaret, startEditing, stopEditing } from "./editing";
+import { currentCaret, startEditing, stopEditing } from "./editing";
 import { arrive, directionTo, isOnPage, lastPlaceIn, rememberVisit } from "./zoom-visits";
 
 interface ZoomOptions {
@@ -18,7 +18,6 @@ interface ZoomOptions {
 /** Shows `id` and all below it, from any screen. `null` is Root. */
 export function zoomTo(id: ParentId, { keepEditing, showId }: ZoomOptions = {}): void {
   const tree = useAccountStore.getState().account?.tree;
-  commitTyping();
   rememberVisit();
 
   const direction = tree ? directionTo(tree, id) : "none";

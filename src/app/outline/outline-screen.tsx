@@ -1,3 +1,71 @@
-export function OutlineScreen() {
+import type { Tree } from "@nested-list-notes/outline/tree";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { AppState, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardToolbar } from "@/components/editor/keyboard-toolbar";
+import { EdgeSwipe } from "@/components/outline/edge-swipe";
+import { FloatingButtons } from "@/components/outline/floating-buttons";
+import { OutlineHeader } from "@/components/outline/outline-header";
+import { OutlineList } from "@/components/outline/outline-list";
+import { AboveKeyboard } from "@/components/ui/keyboard";
+import { Screen } from "@/components/ui/screen";
+import { zoomTo } from "@/core/zoom";
+import { saveVisit } from "@/core/zoom-visits";
+import { usePageTitle } from "@/hooks/use-page-title";
+import type { TabParams } from "@/lib/navigation";
+import { useAccountStore } from "@/stores/account-store";
+
+/** `max-w-page` */
+const PAGE_WIDTH = 760;
+
+export function OutlineScreen({ navigation }: BottomTabScreenProps<TabParams, "Outline">) {
+  const tree = useAccountStore((state) => state.account?.tree);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    const stopPresses = navigation.addListener("tabPress", () => {
+      if (navigation.isFocused()) zoomTo(null);
+    });
+    const leaving = AppState.addEventListener(
+      "change",
+      (state) => state !== "active" && saveVisit(),
+    );
+    return () => {
+      stopPresses();
+      leaving.remove();
+    };
+  }, [navigation]);
+
+  // A hidden list would measure every row as 0 high and mount them all. Its place is kept as data.
+  return <Screen>{tree && isFocused ? <OutlinePage tree={tree} /> : null}</Screen>;
+}
+
+interface OutlinePageProps {
+  tree: Tree;
+}
+
+function OutlinePage({ tree }: OutlinePageProps) {
+  const { left, right } = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width - left - right, PAGE_WIDTH);
+  return (
+    <AboveKeyboard>
+      <WindowTitle />
+      <OutlineHeader width={width} />
+      <EdgeSwipe>
+        <View className="w-full max-w-page flex-1 self-center overflow-hidden">
+          <OutlineList tree={tree} width={width} />
+          <FloatingButtons />
+        </View>
+      </EdgeSwipe>
+      <KeyboardToolbar />
+    </AboveKeyboard>
+  );
+}
+
+/** On its own, so that a zoom or a new title redraws nothing around it. */
+function WindowTitle() {
+  usePageTitle();
   return null;
 }

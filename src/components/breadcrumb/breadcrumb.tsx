@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
-import { Fragment } from "react";
+import { Fragment, useState } from "react";
 import { Pressable, Text, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
 import { itemLabel } from "@/core/item-label";
@@ -22,12 +22,14 @@ const MOST_CRUMBS = 10;
 const PRESSABLE = "h-11 justify-center rounded-md hover:bg-muted active:bg-muted";
 
 interface BreadcrumbProps {
-  width: number;
+  /** What to expect until it has been measured. */
+  likelyWidth: number;
 }
 
 /** Root › level-1 › level-2, on one line. What doesn't fit is behind "…". */
-export function Breadcrumb({ width }: BreadcrumbProps) {
+export function Breadcrumb({ likelyWidth }: BreadcrumbProps) {
   const { t } = useLingui();
+  const [width, setWidth] = useState(likelyWidth);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const zoomId = useZoom((state) => state.zoomId);
   const depth = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.pathTo(zoomId).length : 0));
@@ -46,6 +48,7 @@ export function Breadcrumb({ width }: BreadcrumbProps) {
     <View
       role="navigation"
       aria-label={t`Breadcrumb`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className="min-w-0 flex-1 flex-row items-center overflow-hidden"
     >
       <Crumb id={null} label={t`Root`} minWidth={rootWidth} current={zoomId === null} />

@@ -18,7 +18,7 @@ export function OutlineHeader({ width }: OutlineHeaderProps) {
   const { t } = useLingui();
   return (
     <View className="h-13 w-full max-w-page flex-row items-center self-center pl-2">
-      <Breadcrumb width={width - BESIDE_BREADCRUMB} />
+      <Breadcrumb likelyWidth={width - BESIDE_BREADCRUMB} />
       <IconButton icon={Compass} label={t`Jump to`} onPress={() => openSheet({ name: "jump" })} />
       <SyncIndicator />
       <IconButton

@@ -3,8 +3,8 @@ import type { ItemId } from "@nested-list-notes/outline/model";
 import { setStringAsync } from "expo-clipboard";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Compass from "lucide-react-native/icons/compass";
 import Link from "lucide-react-native/icons/link";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
@@ -46,7 +46,7 @@ export const zoomCommands: Command[] = [
   {
     id: "previous-sibling",
     label: msg`Previous sibling`,
-    icon: ChevronLeft,
+    icon: ChevronUp,
     shortcut: { key: "ArrowUp", alt: true },
     isEnabled: () => zoomSibling(-1) !== undefined,
     run: () => zoomToSibling(-1),
@@ -54,7 +54,7 @@ export const zoomCommands: Command[] = [
   {
     id: "next-sibling",
     label: msg`Next sibling`,
-    icon: ChevronRight,
+    icon: ChevronDown,
     shortcut: { key: "ArrowDown", alt: true },
     isEnabled: () => zoomSibling(1) !== undefined,
     run: () => zoomToSibling(1),

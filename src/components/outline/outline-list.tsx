@@ -1,0 +1,95 @@
+import type { Tree } from "@nested-list-notes/outline/tree";
+import type { Row } from "@nested-list-notes/outline/visible-rows";
+import { FlashList } from "@shopify/flash-list";
+import { useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { create } from "zustand";
+import { MovableRow } from "@/components/gestures/movable-row";
+import { OutlineGestures } from "@/components/gestures/outline-gestures";
+import { OutlineRow } from "@/components/row/outline-row";
+import { BULLET_WIDTH, indentOf, maxIndentLevel } from "@/components/row/row-metrics";
+import { EmptyPage } from "./empty-page";
+import { ListController } from "./list-controller";
+import { ListScrollView } from "./list-scroll-view";
+import { PageTitle } from "./page-title";
+import type { ScrollReport } from "./scroll-report";
+import { ZoomTransition } from "./zoom-transition";
+
+const MARK_MS = 1200;
+const DRAW_DISTANCE = 250;
+/** The controller keeps the place, for rows and title alike. */
+const NOT_MAINTAINED = { disabled: true };
+/** Leaves the last row clear of the floating buttons. */
+const CONTENT = { flexGrow: 1, paddingBottom: 96 };
+
+const useMark = create<{ markId?: string }>(() => ({}));
+
+const keyOf = (row: Row) => row.id;
+
+interface OutlineListProps {
+  tree: Tree;
+  width: number;
+}
+
+/** The zoomed item's page: its title and the visible rows below it. */
+export function OutlineList({ tree, width }: OutlineListProps) {
+  const [controller] = useState(() => new ListController(tree));
+  useLayoutEffect(() => controller.start(), [controller]);
+  const { zoomId, arrival, rows } = useSyncExternalStore(
+    controller.subscribe,
+    () => controller.page,
+  );
+
+  useLayoutEffect(() => {
+    useMark.setState({ markId: arrival.markId });
+    const timer = setTimeout(() => useMark.setState({ markId: undefined }), MARK_MS);
+    return () => clearTimeout(timer);
+  }, [arrival]);
+
+  const deepest = maxIndentLevel(width);
+  return (
+    <ZoomTransition arrival={arrival}>
+      <OutlineGestures
+        list={controller.list}
+        rows={rows}
+        indentOf={(depth) => indentOf(Math.min(depth, deepest)) + BULLET_WIDTH / 2}
+      >
+        <FlashList
+          ref={controller.list}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => <ListRow id={item.id} depth={item.depth} deepest={deepest} />}
+          renderScrollComponent={ListScrollView}
+          overrideProps={{ scroller: controller.scroller, initialDrawBatchSize: 32 }}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={NOT_MAINTAINED}
+          contentContainerStyle={CONTENT}
+          keyboardShouldPersistTaps="handled"
+          onScroll={({ isOwn, nativeEvent }: ScrollReport) => {
+            if (!isOwn) controller.onScroll(nativeEvent.contentOffset.y);
+          }}
+          onCommitLayoutEffect={() => controller.onLayout(rows)}
+          ListHeaderComponent={<PageTitle zoomId={zoomId} />}
+          ListEmptyComponent={<EmptyPage zoomId={zoomId} />}
+        />
+      </OutlineGestures>
+    </ZoomTransition>
+  );
+}
+
+interface ListRowProps extends Pick<Row, "id" | "depth"> {
+  deepest: number;
+}
+
+function ListRow({ id, depth, deepest }: ListRowProps) {
+  const marked = useMark((state) => state.markId === id);
+  return (
+    <MovableRow itemId={id}>
+      <OutlineRow
+        itemId={id}
+        depth={depth}
+        indentLevel={Math.min(depth, deepest)}
+        marked={marked}
+      />
+    </MovableRow>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ParentId } from "@nested-list-notes/outline/model";
+import { View } from "react-native";
+import { BacklinkList } from "@/components/details/backlink-list";
+import { EditableText } from "@/components/editor/editable-text";
+import { RowNotes } from "@/components/row/row-notes";
+import { TaskCheckbox } from "@/components/row/task-checkbox";
+import { useTree } from "@/hooks/use-tree";
+
+interface PageTitleProps {
+  zoomId: ParentId;
+}
+
+/** The zoomed item, above its rows. Root has no title. */
+export function PageTitle({ zoomId }: PageTitleProps) {
+  const item = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.get(zoomId) : undefined));
+  if (!item) return <View className="h-1" />;
+  return (
+    <View className="gap-2 px-4 pt-1 pb-2">
+      <View className="flex-row items-start">
+        {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
+        <View className="min-w-0 flex-1">
+          <EditableText itemId={item.id} variant="title" />
+          <RowNotes item={item} />
+        </View>
+      </View>
+      <BacklinkList itemId={item.id} />
+    </View>
+  );
+}
