@@ -63,3 +63,20 @@ describe("Android", () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 });
+
+test.each([
+  ["ios/NestedListNotes/AppDelegate.swift", "override var keyCommands"],
+  ["ios/NestedListNotes/AppDelegate.swift", "wantsPriorityOverSystemBehavior = true"],
+  ["ios/NestedListNotes/AppDelegate.swift", "@objc public func handleKeyCommand"],
+  ["ios/NestedListNotes/NestedListNotes-Bridging-Header.h", "HardwareShortcuts.h"],
+  [
+    "android/app/src/main/java/app/nestedlistnotes/MainActivity.kt",
+    "override fun dispatchKeyEvent",
+  ],
+  [
+    "android/app/src/main/java/app/nestedlistnotes/MainActivity.kt",
+    'emitDeviceEvent("hardwareKey"',
+  ],
+])("%s hands on hardware keys, with one %s", (path, code) => {
+  expect(read(path).split(code)).toHaveLength(2);
+});

@@ -43,7 +43,8 @@ function plusMonths(date: LocalDate, months: number, dayOfMonth: number): LocalD
 /** The day first set, if a short month has cut `date` back from it, or else the date's own day. */
 function intendedDay({ at }: LocalDate, firstSet = 0): number {
   const day = new Date(at).getDate();
-  return day === getDaysInMonth(at) ? Math.max(day, firstSet) : day;
+  // One day of slack, for a start that gave way to its due date at the end of the month.
+  return day >= getDaysInMonth(at) - 1 && firstSet >= getDaysInMonth(at) ? firstSet : day;
 }
 
 function daysSinceMonday(weekday: number): number {
