@@ -115,6 +115,16 @@ describe("a crash between any two writes", () => {
     expect(new Set(seen.map(String))).toEqual(new Set(["2500,0", "8500,6000"]));
   });
 
+  test("never lays a change over the pull that reflects it", async () => {
+    const outcomes = await outcomesOf(({ replica, http }) => {
+      replica.write([edit("row-1", { content: "typed" })]);
+      http.send({ items: [row("row-1", { content: "typed, and added to" })] });
+      return replica.syncNow();
+    });
+    const seen = outcomes.map(({ reopened }) => `${reopened.cursor} ${textsOf(reopened)["row-1"]}`);
+    expect(new Set(seen)).toEqual(new Set(["1 row-1", "1 typed", "2 typed, and added to"]));
+  });
+
   test("leaves all of a pull with its cursor or none of it, and no stray keys", async () => {
     const outcomes = await outcomesOf(({ replica, http }) => {
       http.send({ items: rows(2500, { content: "pulled" }) });
