@@ -1,13 +1,18 @@
+import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { runInNewContext } from "node:vm";
-import { build } from "esbuild";
+import { build, transform } from "esbuild";
 
 const RUNTIME = resolve("node_modules/expo-widgets/bundle");
 
-/** What the widget extension's own Metro settings leave out. */
-const leaveOut = {
-  name: "leave-out",
+/** Does what the widget extension's own Metro settings do. */
+const likeMetro = {
+  name: "like-metro",
   setup(bundler) {
+    // As CommonJS, so that a name that a stub lacks is undefined and not an error.
+    bundler.onLoad({ filter: /-stub\.ts$/ }, async ({ path }) => ({
+      contents: (await transform(readFileSync(path, "utf8"), { loader: "ts", format: "cjs" })).code,
+    }));
     const filter = /^react-native(\/|-worklets|-reanimated)/;
     bundler.onResolve({ filter }, ({ path }) => ({ path, namespace: "empty" }));
     bundler.onLoad({ filter: /./, namespace: "empty" }, () => ({
@@ -25,7 +30,7 @@ export async function loadIosLayout(layout) {
     logLevel: "silent",
     tsconfigRaw: { compilerOptions: { jsx: "react-jsx" } },
     define: { __DEV__: "false" },
-    plugins: [leaveOut],
+    plugins: [likeMetro],
     alias: {
       expo: `${RUNTIME}/expo-stub.ts`,
       "expo-modules-core": `${RUNTIME}/expo-modules-core-stub.ts`,
