@@ -1,0 +1,167 @@
+import { MemoryStorage, openTestReplica } from "@nested-list-notes/sync/testing";
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { create, edit } from "../../sync/test/support/scripted-server";
+import { startWorld } from "./simulation/simulation";
+import { call } from "./support/device";
+
+const TOO_LONG = "x".repeat(100_001);
+
+let world;
+let a;
+let b;
+let storage;
+
+async function openDevice(options = {}) {
+  const replica = await openTestReplica({ http: world.http, ...options });
+  await replica.syncNow();
+  return replica;
+}
+
+async function sync(...replicas) {
+  for (const replica of replicas) await replica.syncNow();
+}
+
+/** The live items as "parent > text", sorted. */
+function shown({ outline: { tree } }) {
+  const nodes = [...tree.all()].filter((node) => node.live);
+  return nodes
+    .map(({ item, parent }) => `${parent?.item.id ?? ""} > ${item.content.slice(0, 20)}`.trim())
+    .sort();
+}
+
+beforeAll(async () => {
+  world = await startWorld();
+});
+afterAll(() => world.server.close());
+beforeEach(async () => {
+  await world.reset();
+  storage = new MemoryStorage();
+  a = await openDevice({ storage });
+  a.write([create("x"), create("y")]);
+  await a.syncNow();
+  b = await openDevice();
+});
+
+test("a remote edit to the row whose editor is open is not overwritten by the next key", async () => {
+  const base = a.cursor;
+  b.write([edit("x", { content: "remote" })]);
+  await sync(b, a);
+  const notices = [];
+  a.onNotices((news) => notices.push(...news));
+  a.write([edit("x", { content: "x, typed" })], { base });
+  await sync(a, b);
+  expect(shown(b)).toEqual(["> remote", "> x, typed", "> y"]);
+  expect(notices).toMatchObject([{ kind: "conflictCopy" }]);
+});
+
+test("an edit made after seeing one dated 2050 wins", async () => {
+  const ahead = await openDevice({ now: () => Date.UTC(2050, 0) });
+  ahead.write([edit("x", { content: "from 2050" })]);
+  await sync(ahead, a);
+  a.write([edit("x", { content: "later" })]);
+  await sync(a, ahead);
+  expect(shown(ahead)).toEqual(["> later", "> y"]);
+});
+
+test("typing in an item that was erased meanwhile lands under Root", async () => {
+  b.write([edit("x", { deleted: true })]);
+  await b.syncNow();
+  await call(world.server, "POST", "/items/erase", { token: world.token, body: { ids: ["x"] } });
+  a.write([edit("x", { content: "typed" }), create("child", "x")]);
+  await a.syncNow();
+  expect(shown(a)).toEqual(["> child", "> typed", "> y"]);
+  expect(a.outline.tree.get("x")).toBeUndefined();
+});
+
+describe("a refused change", () => {
+  beforeEach(async () => {
+    a.write([edit("bad", { content: TOO_LONG, parentId: "x", sortKey: "a0" })]);
+    a.write([create("child", "bad"), edit("y", { content: "flows on" })]);
+    await sync(a, b);
+  });
+  const withRefused = ["> flows on", "> x", "bad > child", `x > ${"x".repeat(20)}`];
+
+  test("is kept aside with what depends on it, while the rest flows on", async () => {
+    expect(a.status).toMatchObject({ state: "error", setAside: 2, waiting: 0 });
+    expect(a.setAside[0].refusal).toMatch(/at most 100,000 characters/);
+    expect(shown(a)).toEqual(withRefused);
+    expect(shown(b)).toEqual(["> flows on", "> x"]);
+  });
+
+  test("stays on screen over later pulls and a restart", async () => {
+    b.write([create("z")]);
+    await sync(b, a);
+    expect(shown(await openDevice({ storage }))).toEqual([...withRefused, "> z"].sort());
+  });
+
+  test("goes through when it is put right and retried", async () => {
+    a.write([edit("bad", { content: "short" })]);
+    a.retrySetAside();
+    await sync(a, b);
+    expect(shown(b)).toEqual(["> flows on", "> x", "bad > child", "x > short"]);
+    expect(a.status.state).toBe("synced");
+  });
+
+  test("leaves what the server has when it is discarded", async () => {
+    a.discardSetAside();
+    await a.saved();
+    expect(shown(a)).toEqual(shown(b));
+    expect(a.status.state).toBe("synced");
+    expect(shown(await openDevice({ storage }))).toEqual(shown(b));
+  });
+});
+
+test("a refused text keeps its base, so a retry keeps what was pulled beneath it", async () => {
+  a.write([edit("x", { content: TOO_LONG })]);
+  b.write([edit("x", { content: "remote" })]);
+  await sync(b, a);
+  a.write([edit("x", { content: "short" })]);
+  a.retrySetAside();
+  await sync(a);
+  expect(shown(a)).toEqual(["> remote", "> short", "> y"]);
+});
+
+test("a refused move makes no loop with a move that is pulled beneath it", async () => {
+  a.write([edit("x", { content: TOO_LONG, parentId: "y" })]);
+  b.write([edit("y", { parentId: "x" })]);
+  await sync(b, a);
+  expect(shown(a)).toEqual([`> ${"x".repeat(20)}`, "x > y"]);
+});
+
+test("text for an item or parent that the server lacks is retried under Root", async () => {
+  a.write([edit("lost", { content: "typed" }), create("orphan", "unknown")]);
+  await a.syncNow();
+  expect(a.status.setAside).toBe(2);
+  a.retrySetAside();
+  await sync(a, b);
+  expect(shown(b)).toEqual(["> orphan", "> typed", "> x", "> y"]);
+});
+
+describe("after a restore from an older backup", () => {
+  test("the devices bring back what it lacked, and deletes stay", async () => {
+    const backup = await world.backUp();
+    world.clock.now += 1000;
+    a.write([create("new"), create("child", "new"), edit("y", { deleted: true })]);
+    a.write([{ entity: "tag", entityId: "work", payload: { color: "red" } }]);
+    await sync(a, b);
+    b.write([create("unsent", "child")]);
+    await world.restore(backup);
+    await sync(b, a);
+    const newcomer = await openDevice();
+    for (const device of [a, b, newcomer]) {
+      expect(shown(device)).toEqual(["> new", "> x", "child > unsent", "new > child"]);
+      expect(device.outline.tags.get("work").color).toBe("red");
+    }
+  });
+
+  test("a change that was acknowledged but not yet pulled is sent again", async () => {
+    const backup = await world.backUp();
+    const release = a.holdPulls();
+    a.write([create("new")]);
+    await a.syncNow();
+    release();
+    await world.restore(backup);
+    await sync(a, b);
+    expect(shown(b)).toContain("> new");
+  });
+});
