@@ -2,13 +2,13 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { restoreItem } from "@nested-list-notes/outline/commands/structure";
 import type { DeletedBranch } from "@nested-list-notes/outline/deleted-branches";
-import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { perform } from "@/core/edits";
+import { itemLabel } from "@/core/item-label";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
 import { formatAs } from "@/lib/date-format";
@@ -22,14 +22,14 @@ interface DeletedRowProps {
 
 export function DeletedRow({ branch: { top, named, size }, onErase }: DeletedRowProps) {
   const { t } = useLingui();
-  const text = useTree((tree) => displayText(tree, named).trim().slice(0, 240));
-  const parentText = useTree((tree) => {
+  const text = useTree((tree) => itemLabel(tree, named));
+  const parentName = useTree((tree) => {
     const parent = top.parentId === null ? undefined : tree.get(top.parentId);
-    return parent && excerpt(displayText(tree, parent));
+    return parent && excerpt(itemLabel(tree, parent));
   });
   const isInDeleted = useTree((tree) => top.parentId !== null && !tree.isLive(top.parentId));
   const name = excerpt(text);
-  const place = parentText === undefined ? t`Root` : parentText || t`Untitled`;
+  const place = parentName ?? t`Root`;
   const items = plural(size, { one: "# item", other: "# items" });
   const day = formatAs("dayInYear", top.updatedAt);
 

@@ -1,9 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
-import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
+import { itemLabel } from "@/core/item-label";
 import { useTree } from "@/hooks/use-tree";
 import { excerpt } from "@/lib/excerpt";
 import { setCriteria, useSearch } from "@/stores/search-store";
@@ -17,11 +17,10 @@ interface BranchChipProps {
 
 function BranchChip({ branchId, isHeld }: BranchChipProps) {
   const { t } = useLingui();
-  const text = useTree((tree) => {
+  const branch = useTree((tree) => {
     const item = tree.get(branchId);
-    return item ? excerpt(displayText(tree, item)) : "";
+    return item ? excerpt(itemLabel(tree, item)) : "";
   });
-  const branch = text || t`Untitled`;
   return (
     <Chip
       label={t`Only in “${branch}”`}

@@ -22,7 +22,11 @@ export function SyncIndicator() {
     >
       <Icon icon={icon} color={isError ? "destructive" : "muted-foreground"} />
       {isError || state === "offline" ? (
-        <Text variant="caption" maxFontSizeMultiplier={1.2} tone={isError ? "destructive" : "muted"}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.2}
+          tone={isError ? "destructive" : "muted"}
+        >
           {t(name)}
         </Text>
       ) : null}

@@ -30,7 +30,7 @@ export function* parseOpml(text: string): Job<OpmlDocument> {
   // XML allows nothing before its declaration, but files come with a blank line there.
   const start = text.indexOf("<");
   const skippedLines = text.slice(0, start).split("\n").length - 1;
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false } as const);
   const document: OpmlDocument = { flavor: "", elements: [] };
   const open: number[] = [];
   let current: string | null = null;
