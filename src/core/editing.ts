@@ -45,7 +45,7 @@ export function editedText() {
   const { itemId, anchor, head } = useEditing.getState();
   const { account } = useAccountStore.getState();
   const item = itemId !== null && account?.tree.isLive(itemId) && account.tree.get(itemId);
-  if (!item) return null;
+  if (!account || !item) return null;
   const spans = parseContent(item.content);
   const length = lengthOf(spans);
   const [from, to] = [Math.min(anchor, length), Math.min(head, length)];

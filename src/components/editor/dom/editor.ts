@@ -120,7 +120,7 @@ function show(): void {
 }
 
 /** The ref of the element in which the edited item's text belongs. */
-export function housesEditor(home: HTMLElement): () => void {
+export function housesEditor(home: HTMLElement | null): () => void {
   slot = home;
   show();
   return () => {
