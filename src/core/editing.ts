@@ -58,7 +58,3 @@ export function liveEditedText(): EditedText | null {
   readLiveSelection();
   return editedText();
 }
-
-export function commitTyping(): void {
-  readLiveSelection();
-}

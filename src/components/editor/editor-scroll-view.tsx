@@ -1,5 +1,5 @@
-import { useRef } from "react";
-import { ScrollView, type ScrollViewProps, View } from "react-native";
+import { type ComponentPropsWithRef, useRef } from "react";
+import { ScrollView, View } from "react-native";
 import { useEditing } from "@/stores/editing-store";
 import { NativeEditor } from "./native/native-editor";
 
@@ -15,7 +15,7 @@ function EditorLayer() {
 }
 
 /** The outline's scroll view. The editor is part of its content, so it scrolls with the rows. */
-export function EditorScrollView({ children, ...props }: ScrollViewProps) {
+export function EditorScrollView({ children, ...props }: ComponentPropsWithRef<typeof ScrollView>) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" {...props}>
       {children}
