@@ -1,4 +1,5 @@
 import { activateLanguage } from "@/i18n/i18n";
+import { scheduleBackgroundSync } from "./background-sync";
 import { restoreSession } from "./session";
 import { followTheme } from "./theme";
 
@@ -7,4 +8,5 @@ export function startApp(): void {
   activateLanguage();
   followTheme();
   void restoreSession();
+  scheduleBackgroundSync();
 }
