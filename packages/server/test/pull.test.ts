@@ -1,5 +1,6 @@
 import { pullReplySchema } from "@nested-list-notes/sync/schemas";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { revokingSessions } from "../src/account/sessions";
 import { createTestApp, databases } from "./support/app";
 import { queryPostgres } from "./support/databases";
 import { Device, signUp } from "./support/device";
@@ -86,6 +87,14 @@ describe.each(databases)("pulling on %s", (database) => {
     const { page } = await startWaiting(b);
     await a.push([a.create("x")]);
     expect((await page).items).toMatchObject([{ id: "x" }]);
+  });
+
+  test("a waiting pull is refused as soon as its token is ended", async () => {
+    const { page } = await startWaiting(b);
+    const refused = expect(page).rejects.toThrow(/401.*signed_out/);
+    await revokingSessions(server.services.db, b.user.id).execute();
+    await server.services.wakeUps.wake(b.user.id);
+    await refused;
   });
 
   test("a waiting pull answers empty when its time is up", async () => {

@@ -1,14 +1,34 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect, sql } from "kysely";
+import { Kysely, type SqliteDatabase, SqliteDialect, sql } from "kysely";
 import { migrate } from "./migrations";
 import type { Tables } from "./schema";
 import { Scrubber } from "./scrubber";
 import type { Store } from "./store";
 import { WakeUps } from "./wake-ups";
 
+const KEPT_STATEMENTS = 300;
+/** Longer ones are bulk statements, which seldom come twice. */
+const KEPT_SQL_LENGTH = 2000;
+
+/** Kysely prepares each query anew, which takes longer than running most of them. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      if (kept.size > KEPT_STATEMENTS) kept.clear();
+      const statement = kept.get(text) ?? database.prepare(text);
+      if (text.length <= KEPT_SQL_LENGTH) kept.set(text, statement);
+      return statement;
+    },
+  };
+}
+
 export async function openSqlite(file: string): Promise<Store> {
   const database = new Sqlite(file);
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: keepingStatements(database) }),
+  });
   try {
     database.pragma("synchronous = full");
     database.pragma("foreign_keys = on");
