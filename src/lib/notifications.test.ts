@@ -1,0 +1,40 @@
+import * as Notifications from "expo-notifications";
+import { activateLanguage } from "@/i18n/i18n";
+import { notifications } from "./notifications";
+
+jest.unmock("./notifications");
+jest.mock("expo-notifications");
+
+beforeEach(activateLanguage);
+
+test("a reminder is kept under its item's id, and reads back as it was scheduled", async () => {
+  await notifications.schedule("rent", 1_900_000_000_000, "Pay rent");
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+  expect(request.trigger).toEqual({ type: "date", date: 1_900_000_000_000, channelId });
+
+  const asIosReportsIt = { ...request, trigger: { type: "timeInterval", seconds: 60 } };
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([asIosReportsIt]);
+  expect(await notifications.pending()).toEqual([
+    { itemId: "rent", at: 1_900_000_000_000, title: "Pay rent" },
+  ]);
+});
+
+test.each([
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+  [{ status: "undetermined", granted: false, canAskAgain: true }, "undecided"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
+])("the permission %j is %s", async (status, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(status);
+  expect(await notifications.permissionState()).toBe(expected);
+});
+
+test("the tap that launched the app is heard, and then forgotten", () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { identifier: "rent" } },
+  });
+  const listener = jest.fn();
+  notifications.onTap(listener);
+  expect(listener.mock.calls).toEqual([["rent"]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
