@@ -3,7 +3,26 @@ import { activateLanguage } from "@/i18n/i18n";
 import { notifications } from "./notifications";
 
 jest.unmock("./notifications");
-jest.mock("expo-notifications");
+jest.mock("./preferences", () => {
+  const values = new Map();
+  return {
+    readPreference: (key) => values.get(key) ?? null,
+    writePreference: (key, value) => values.set(key, value),
+  };
+});
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications/src/Notifications.types"),
+  ...jest.requireActual("expo-notifications/src/NotificationChannelManager.types"),
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
 
 beforeEach(activateLanguage);
 
@@ -27,6 +46,15 @@ test.each([
 ])("the permission %j is %s", async (status, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status);
   expect(await notifications.permissionState()).toBe(expected);
+});
+
+test("on Android, a first refusal counts as denied", async () => {
+  const status = { status: "denied", granted: false, canAskAgain: true };
+  Notifications.getPermissionsAsync.mockResolvedValue(status);
+  Notifications.requestPermissionsAsync.mockResolvedValue(status);
+  expect(await notifications.permissionState()).toBe("undecided");
+  await notifications.requestPermission();
+  expect(await notifications.permissionState()).toBe("denied");
 });
 
 test("the tap that launched the app is heard, and then forgotten", () => {

@@ -2,8 +2,10 @@ import { t } from "@lingui/core/macro";
 import type { Reminder } from "@nested-list-notes/outline/reminders";
 import * as Notifications from "expo-notifications";
 import type { NotificationService, Permission } from "./notification-service";
+import { readPreference, writePreference } from "./preferences";
 
 const CHANNEL = "reminders";
+const ANSWERED = "answered-about-notifications";
 
 // Without a handler, a reminder that fires while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -23,12 +25,13 @@ function makeChannel() {
   });
 }
 
+/** Android reports "denied" before it has asked, and offers to ask again after a first refusal. */
 function permissionOf({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): Permission {
-  if (granted) return "granted";
-  return canAskAgain ? "undecided" : "denied";
+  if (status === "granted") return "granted";
+  return canAskAgain && !readPreference(ANSWERED) ? "undecided" : "denied";
 }
 
 export const notifications: NotificationService = {
@@ -49,7 +52,9 @@ export const notifications: NotificationService = {
   permissionState: () => Notifications.getPermissionsAsync().then(permissionOf),
   async requestPermission() {
     await makeChannel();
-    return permissionOf(await Notifications.requestPermissionsAsync());
+    const answer = await Notifications.requestPermissionsAsync();
+    writePreference(ANSWERED, true);
+    return permissionOf(answer);
   },
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
