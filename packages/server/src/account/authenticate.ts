@@ -8,7 +8,10 @@ import { IDLE_LIMIT_MS } from "./sessions";
 /** A device's last use is written this seldom, so that most requests only read. */
 const LAST_USE_STEP_MS = 5 * 60 * 1000;
 
-export async function authenticate({ db, now }: Services, request: FastifyRequest) {
+export async function authenticate(
+  { db, now }: Pick<Services, "db" | "now">,
+  request: FastifyRequest,
+) {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
   const tokenHash = fastHash(token);
   const session = await db

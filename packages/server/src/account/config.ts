@@ -1,6 +1,7 @@
 import { createPrivateKey, type KeyObject } from "node:crypto";
 import { z } from "zod";
 import { OperatorError } from "../errors";
+import { readSettings } from "../settings";
 
 const COUNT_RULE = "must be a whole number above 0";
 const KEY_RULE = "must be the text of Apple's .p8 key file";
@@ -45,12 +46,6 @@ const settingsSchema = z.object({
   APPLE_PRIVATE_KEY: privateKey.optional(),
 });
 
-export interface GoogleConfig {
-  issuer: string;
-  clientId: string;
-  clientSecret: string;
-}
-
 export interface AppleConfig {
   issuer: string;
   clientId: string;
@@ -68,13 +63,8 @@ function allOrNone<Values extends object>(issuer: string, values: Values, names:
 }
 
 export function readAccountConfig(env: NodeJS.ProcessEnv) {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
-  const { data: settings, error } = settingsSchema.safeParse(given);
-  if (error) {
-    const faults = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
-    throw new OperatorError(faults.join(" "));
-  }
-  const google: GoogleConfig | undefined = allOrNone(
+  const settings = readSettings(settingsSchema, env);
+  const google = allOrNone(
     settings.GOOGLE_ISSUER,
     { clientId: settings.GOOGLE_CLIENT_ID, clientSecret: settings.GOOGLE_CLIENT_SECRET },
     "GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET",

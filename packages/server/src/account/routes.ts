@@ -1,52 +1,57 @@
-import { signedInSchema, signInSchema, signUpSchema } from "@nested-list-notes/sync/account-api";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import { ApiError } from "../errors";
+import { createMailer } from "../mail/mailer";
 import type { Services } from "../services";
-import { acceptPassword } from "./passwords";
-import { matchesSlowHash } from "./secrets";
-import { startSession } from "./sessions";
-import { createUser, findUser } from "./users";
+import { addressRoutes } from "./routes/address";
+import { deletionRoutes } from "./routes/deletion";
+import { deviceRoutes } from "./routes/devices";
+import { identityRoutes } from "./routes/identities";
+import { passwordRoutes } from "./routes/password";
+import { platformRoutes } from "./routes/platform";
+import { profileRoutes } from "./routes/profile";
+import { signInRoutes } from "./routes/sign-in";
+import { IDLE_LIMIT_MS } from "./sessions";
+import { Throttled } from "./throttle";
+
+const SWEEP_EVERY_MS = 10 * 60 * 1000;
+
+/** Queries ignore what has expired; this only keeps it from being stored for longer than it is used. */
+async function sweep({ db, now }: Services): Promise<void> {
+  for (const table of ["attempts", "codes", "platform_flows"] as const) {
+    await db.deleteFrom(table).where("expires_at", "<=", now()).execute();
+  }
+  await db
+    .deleteFrom("sessions")
+    .where("last_used_at", "<=", now() - IDLE_LIMIT_MS)
+    .execute();
+}
 
 export const accountRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
   app,
-  { services: { db, now } },
+  { services },
 ) => {
-  const response = { 200: signedInSchema };
-  app.post(
-    "/auth/signup",
-    { config: { public: true }, schema: { body: signUpSchema, response } },
-    async ({ body }) => {
-      const password_hash = await acceptPassword(body.password, body.email, "password");
-      const user = await createUser(
-        db,
-        {
-          email: body.email,
-          email_verified: 0,
-          password_hash,
-          display_name: body.displayName || null,
-        },
-        now(),
-      );
-      if (!user)
-        throw new ApiError(409, "email_taken", "This address already has an account.", {
-          field: "email",
-        });
-      return startSession(db, user, body.device, now());
-    },
-  );
-  app.post(
-    "/auth/signin",
-    { config: { public: true }, schema: { body: signInSchema, response } },
-    async ({ body }) => {
-      const user = await findUser(db, body.email);
-      if (!(await matchesSlowHash(body.password, user?.password_hash)) || !user) {
-        throw new ApiError(
-          401,
-          "wrong_credentials",
-          "The e-mail address or the password is wrong.",
-        );
-      }
-      return startSession(db, user, body.device, now());
-    },
-  );
+  const mailer = createMailer(services.config, app.log);
+  const sweeper = setInterval(
+    () => sweep(services).catch((error) => app.log.error(error.stack)),
+    SWEEP_EVERY_MS,
+  ).unref();
+  app.addHook("onReady", () => sweep(services));
+  app.addHook("onClose", async () => {
+    clearInterval(sweeper);
+    await mailer.drain();
+  });
+  app.addHook("onError", async (_request, reply, error) => {
+    if (error instanceof Throttled) reply.header("retry-after", error.seconds);
+  });
+
+  const plugins = [
+    signInRoutes,
+    passwordRoutes,
+    platformRoutes,
+    profileRoutes,
+    addressRoutes,
+    identityRoutes,
+    deviceRoutes,
+    deletionRoutes,
+  ];
+  for (const plugin of plugins) await app.register(plugin, { context: { ...services, mailer } });
 };

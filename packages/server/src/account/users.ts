@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@nested-list-notes/sync/wire";
-import type { Insertable } from "kysely";
+import type { Insertable, Updateable } from "kysely";
 import type { Db } from "../db/schema";
 import { accountGone, type UserRow } from "../db/stamps";
+import { ApiError } from "../errors";
 import type { AccountTables } from "./tables";
 
 type NewUser = Omit<Insertable<AccountTables["users"]>, "id" | "created_at">;
@@ -39,4 +40,14 @@ export function createUser(db: Db, user: NewUser, now: number): Promise<UserRow 
     .onConflict((conflict) => conflict.column("email").doNothing())
     .returningAll()
     .executeTakeFirst();
+}
+
+export function emailTaken(): ApiError {
+  return new ApiError(409, "email_taken", "This address already has an account.", {
+    field: "email",
+  });
+}
+
+export async function updateUser(db: Db, id: string, columns: Updateable<AccountTables["users"]>) {
+  await db.updateTable("users").set(columns).where("id", "=", id).execute();
 }
