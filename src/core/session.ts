@@ -1,6 +1,7 @@
 import type { SignedIn } from "@nested-list-notes/sync/account-api";
 import type { Refusal } from "@nested-list-notes/sync/sync-loop";
 import { createHttp, refusalOf } from "@/lib/http";
+import { handBackToOpener } from "@/lib/platform-return";
 import { readPreference, writePreference } from "@/lib/preferences";
 import { readSecret, watchSecret, writeSecret } from "@/lib/token";
 import type { Session } from "@/stores/account-store";
@@ -26,25 +27,30 @@ function enter(session: Session): Promise<void> {
   return openAccount(session, { onRefused: (reason) => handleRefusal(session, reason) });
 }
 
-async function leave(keep: "all" | "unsent" | "nothing"): Promise<void> {
-  useSession.setState({ session: null });
-  // The token goes last: if the app dies before, the next start still knows whose copy this is.
-  await closeAccount({ keep }).finally(() => {
-    if (useSession.getState().session) return;
-    writeSecret(SESSION, null);
-    writePreference(ACCOUNT_CACHE, null);
+/** The session goes last, so that Sign-in never shows while the content is still on the device. */
+function leave({ token }: Session, keep: "all" | "unsent" | "nothing"): Promise<void> {
+  return closeAccount({ keep }).finally(() => {
+    if (readSecret<Session>(SESSION)?.token === token) {
+      writeSecret(SESSION, null);
+      writePreference(ACCOUNT_CACHE, null);
+    }
+    useSession.setState({ session: null });
   });
 }
 
 /** Opens the stored session's account without waiting for the network. Safe to call again. */
 export async function restoreSession(): Promise<void> {
+  if (handBackToOpener()) return;
   const stored = readSecret<Session>(SESSION);
   void endLeftTokens();
   if (stored) await enter(stored);
-  else if (useSession.getState().session) await leave("all");
 }
 
-watchSecret(SESSION, restoreSession);
+// The tab that ended the session has already cleared what had to go.
+watchSecret(SESSION, () => {
+  const { session } = useSession.getState();
+  if (session && session.token !== readSecret<Session>(SESSION)?.token) void leave(session, "all");
+});
 
 export function beginSession(serverUrl: string, { token, user }: SignedIn): Promise<void> {
   const session = { serverUrl, token, userId: user.id, email: user.email };
@@ -56,11 +62,27 @@ export function beginSession(serverUrl: string, { token, user }: SignedIn): Prom
 }
 
 /** What a 401 or a 410 does. An answer to an earlier session's call is ignored. */
-export async function handleRefusal({ token, ...account }: Session, reason: Refusal) {
-  if (useSession.getState().session?.token !== token) return;
-  const email = reason === "account_deleted" ? "" : account.email;
-  writePreference(ENDED_SESSION, { ...account, email, reason } satisfies EndedSession);
-  await leave(KEPT_AFTER[reason]);
+export async function handleRefusal({ token }: Session, reason: Refusal): Promise<void> {
+  const { session } = useSession.getState();
+  if (session?.token !== token) return;
+  const { serverUrl, userId, email } = session;
+  const account = reason === "account_deleted" ? null : { serverUrl, userId, email };
+  writePreference(ENDED_SESSION, { reason, account } satisfies EndedSession);
+  await leave(session, KEPT_AFTER[reason]);
+}
+
+/** The reason, when a call failed because its session is over. */
+export function sessionRefusalOf(error: unknown): Refusal | null {
+  const code = refusalOf(error)?.error ?? "";
+  return Object.hasOwn(KEPT_AFTER, code) ? (code as Refusal) : null;
+}
+
+/** Keeps the stored session in step with a change of address. */
+export function rememberEmail(email: string): void {
+  const { session } = useSession.getState();
+  if (!session || session.email === email) return;
+  writeSecret(SESSION, { ...session, email });
+  useSession.setState({ session: { ...session, email } });
 }
 
 export function readEndedSession(): EndedSession | null {
@@ -68,10 +90,12 @@ export function readEndedSession(): EndedSession | null {
 }
 
 /** Removes the account from this device at once, and ends its token as soon as the server answers. */
-export async function signOut({ serverUrl, token }: Session): Promise<void> {
-  writeSecret(TOKENS_TO_END, [...leftTokens(), { serverUrl, token }]);
-  await leave("nothing");
-  await endLeftTokens();
+export async function signOut(session: Session): Promise<void> {
+  const { serverUrl, token } = session;
+  await leave(session, "nothing").finally(() => {
+    writeSecret(TOKENS_TO_END, [...leftTokens(), { serverUrl, token }]);
+    void endLeftTokens();
+  });
 }
 
 function leftTokens(): Token[] {
@@ -84,7 +108,7 @@ export async function endLeftTokens(): Promise<void> {
       .post("/auth/signout", {})
       .then(
         () => true,
-        (error) => (refusalOf(error)?.error ?? "") in KEPT_AFTER,
+        (error) => sessionRefusalOf(error) !== null,
       );
     const rest = leftTokens().filter((left) => left.token !== token);
     if (isEnded) writeSecret(TOKENS_TO_END, rest.length > 0 ? rest : null);
