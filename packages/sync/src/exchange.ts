@@ -23,6 +23,8 @@ export class Exchange {
   holds = 0;
   /** Kept from round to round, so that typing or a lost reply doesn't restart a long pull. */
   private gathered: Gathered | null = null;
+  /** A repair is told once the pull has put it on screen. */
+  private untold: Notice[] = [];
   private batchSize = BATCH_CHANGES;
 
   constructor(
@@ -53,6 +55,7 @@ export class Exchange {
     this.gathered = null;
     this.progress = null;
     this.copy.applyPull(gathered);
+    if (this.untold.length > 0) this.notices.emit(this.untold.splice(0));
     return true;
   }
 
@@ -69,7 +72,7 @@ export class Exchange {
         const { notices } = await push(this.http, { deviceId, epoch, changes }, signal);
         queue.acknowledge(changes.length);
         left -= changes.length;
-        if (notices.length > 0) this.notices.emit(notices);
+        this.untold = this.untold.concat(notices);
       } catch (error) {
         if (!(error instanceof RequestFailure)) throw error;
         const { status, reply, message } = error;

@@ -61,7 +61,6 @@ export async function startWorld() {
 export async function simulate(world, seed) {
   await world.reset();
   const random = seeded(seed);
-  const writer = new Writer(random);
   let ids = 0;
   const newDevice = () => {
     const skew = random.below(2) ? random.below(2 * DAY) - DAY : 0;
@@ -72,6 +71,7 @@ export async function simulate(world, seed) {
   const pushes = [];
   // A backup and a device's store that are lost together do lose work, so a run has one or the other.
   const hasRestores = seed % 4 === 0;
+  const writer = new Writer(random, !hasRestores);
   let backup = null;
 
   /** Ends the device's request, or has it begin one. */
@@ -172,7 +172,8 @@ export async function simulate(world, seed) {
     items.filter((item) => !reaches(item)),
     "every item can be reached from the root",
   ).toEqual([]);
-  const kept = new Set(liveItems.flatMap(wordsOf));
+  // Rows that come back after a restore revive nothing, so they may end in Recently deleted.
+  const kept = new Set((hasRestores ? items : liveItems).flatMap(wordsOf));
   expect(
     [...writer.owed].filter((word) => !kept.has(word)),
     "no word is lost",

@@ -13,7 +13,11 @@ export class Writer {
   lastWord = "";
   private count = 0;
 
-  constructor(private readonly random) {}
+  constructor(
+    private readonly random,
+    /** Whether an editor may miss a pull. Its base covers that, but not across a restore. */
+    private readonly mayGoStale,
+  ) {}
 
   edit(device) {
     if (device.editor) return this.closeEditor(device);
@@ -43,7 +47,7 @@ export class Writer {
       [
         2,
         () => {
-          const release = random.below(2) ? replica.holdPulls() : () => {};
+          const release = random.below(2) || !this.mayGoStale ? replica.holdPulls() : () => {};
           device.editor = { item, base: replica.cursor, release };
         },
       ],
