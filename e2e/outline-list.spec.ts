@@ -1,0 +1,102 @@
+import { keyAt } from "./support/account";
+import { expect, PHONE, test } from "./support/fixtures";
+import {
+  breadcrumb,
+  chain,
+  crumb,
+  row,
+  rowNames,
+  scroller,
+  scrollToRow,
+  siblings,
+  title,
+  topOf,
+} from "./support/zoom";
+
+test("50,000 rows mount fewer than 100, at the start and at the end", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(siblings(50_000));
+  const page = await openDevice();
+  await expect(row(page, "row 1")).toBeVisible({ timeout: 30_000 });
+  expect((await rowNames(page)).length).toBeLessThan(100);
+  await page.getByRole("button", { name: "Add item" }).click();
+  await page.keyboard.type("last");
+  await expect(row(page, "last")).toBeInViewport();
+  await expect(row(page, "row 50000")).toBeInViewport();
+  expect((await rowNames(page)).length).toBeLessThan(100);
+
+  await scroller(page).evaluate((view) => view.scrollTo(0, 0));
+  await expect(row(page, "row 1")).toBeInViewport();
+});
+
+test("fast scrolling past the window's ends leaves no gaps, and rows stay in reading order", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(siblings(2000));
+  const page = await openDevice({ ...PHONE, path: "/item/row-1200" });
+  await crumb(page, "Root").tap();
+  await topOf(page, "row 1200");
+  expect(await scrollToRow(page, "row 700", -1)).toBe(0);
+  expect(await scrollToRow(page, "row 1701")).toBe(0);
+  const numbers = (await rowNames(page)).map((name) => Number(/\d+/.exec(name)[0]));
+  expect(numbers).toEqual([...numbers].sort((a, b) => a - b));
+});
+
+test("a pull never moves the view, and the breadcrumb follows renames and moves", async ({
+  account,
+  openDevice,
+}) => {
+  const other = { id: "other", content: "Other", parentId: null, sortKey: keyAt(1) };
+  await account.write([...chain(2), other, ...siblings(600, "level-2")]);
+  const page = await openDevice({ path: "/item/level-2" });
+  await expect(title(page)).toHaveText("level-2");
+  await scrollToRow(page, "row 300");
+  const top = await topOf(page, "row 300");
+  const firstInView = (await rowNames(page)).map((name) => /\d+/.exec(name)[0]);
+  const above = firstInView.filter((number) => number < 290).sort();
+
+  const added = Array.from({ length: 700 }, (_, index) => ({
+    id: `new-${index}`,
+    content: "new",
+    parentId: "row-5",
+    sortKey: keyAt(index),
+  }));
+  const pulls = [
+    added,
+    [
+      { id: "row-5", collapsed: true },
+      { id: "row-10", deleted: true },
+    ],
+    [{ id: `row-${above.at(-3)}`, content: "taller\n".repeat(9) }],
+    [{ id: "level-2", content: "A title that takes\nthree\nlines" }],
+    above.map((number) => ({ id: `row-${number}`, parentId: "other", sortKey: keyAt(0) })),
+    [{ id: "level-1", parentId: "other", sortKey: keyAt(0) }],
+  ];
+  for (const [index, changes] of pulls.entries()) {
+    await account.write([...changes, { id: "level-1", content: `pull ${index}` }]);
+    await expect(crumb(page, `pull ${index}`)).toBeVisible();
+    expect(await topOf(page, "row 300")).toBe(top);
+  }
+  await expect(breadcrumb(page)).toContainText("Root›Other›pull 5›A title");
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await account.write([{ id: "row-20", deleted: true }]);
+  await page.getByRole("tab", { name: "Outline" }).click();
+  expect(await topOf(page, "row 300")).toBe(top);
+});
+
+test("rows deeper than the screen is wide keep a readable width, and show their level", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(chain(12));
+  const page = await openDevice({ ...PHONE, viewport: { width: 320, height: 844 } });
+  const deepest = row(page, "level-12");
+  await expect(deepest).toHaveAttribute("aria-level", "12");
+  await expect(deepest.getByText("12", { exact: true })).toBeVisible();
+  const text = await deepest.locator("[dir=auto]", { hasText: "level-12" }).boundingBox();
+  expect(text.width).toBeGreaterThan(150);
+});
