@@ -27,7 +27,9 @@ test("50,000 rows mount fewer than 100, at the start and at the end", async ({
   await expect(row(page, "row 50000")).toBeInViewport();
   expect((await rowNames(page)).length).toBeLessThan(100);
 
-  await scroller(page).evaluate((view) => view.scrollTo(0, 0));
+  await scroller(page).evaluate((view) => {
+    view.scrollTop = 0;
+  });
   await expect(row(page, "row 1")).toBeInViewport();
 });
 
@@ -55,8 +57,8 @@ test("a pull never moves the view, and the breadcrumb follows renames and moves"
   await expect(title(page)).toHaveText("level-2");
   await scrollToRow(page, "row 300");
   const top = await topOf(page, "row 300");
-  const firstInView = (await rowNames(page)).map((name) => /\d+/.exec(name)[0]);
-  const above = firstInView.filter((number) => number < 290).sort();
+  const aboveView = [284, 285, 286];
+  const atTopOfView = Array.from({ length: 8 }, (_, index) => 287 + index);
 
   const added = Array.from({ length: 700 }, (_, index) => ({
     id: `new-${index}`,
@@ -70,9 +72,9 @@ test("a pull never moves the view, and the breadcrumb follows renames and moves"
       { id: "row-5", collapsed: true },
       { id: "row-10", deleted: true },
     ],
-    [{ id: `row-${above.at(-3)}`, content: "taller\n".repeat(9) }],
+    aboveView.map((number) => ({ id: `row-${number}`, content: "taller\n".repeat(9) })),
     [{ id: "level-2", content: "A title that takes\nthree\nlines" }],
-    above.map((number) => ({ id: `row-${number}`, parentId: "other", sortKey: keyAt(0) })),
+    atTopOfView.map((number) => ({ id: `row-${number}`, parentId: "other", sortKey: keyAt(0) })),
     [{ id: "level-1", parentId: "other", sortKey: keyAt(0) }],
   ];
   for (const [index, changes] of pulls.entries()) {

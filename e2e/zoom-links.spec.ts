@@ -61,11 +61,11 @@ test("back and forward walk through zooms, tabs and pages, and the Outline tab g
     .or(page.getByRole("searchbox"))
     .first()
     .fill("level-3");
-  await page.getByRole("main").getByText("level-3").click();
+  await page.getByTestId("result").click();
   await expect(page).toHaveURL("/item/level-3");
   await page.goBack();
   await expect(tab(page, "Search")).toHaveAttribute("aria-selected", "true");
-  await expect(page.getByRole("main").getByText("level-3")).toBeVisible();
+  await expect(page.getByTestId("result")).toBeVisible();
   await page.goBack();
   await expect(title(page)).toHaveText("level-1");
 

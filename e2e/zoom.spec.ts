@@ -246,6 +246,18 @@ test("editing carries on through zooms, and back restores the caret", async ({
   await expect.poll(() => rowNames(page)).toEqual(["a_blevel-1", "child!"]);
 });
 
+test("the focus follows a zoom to the title, and back to the row that it came from", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(chain(3));
+  const page = await openDevice();
+  await byKey(bullet(page, "level-2"));
+  await expect(title(page)).toBeFocused();
+  await page.keyboard.press("Control+,");
+  await expect(row(page, "level-2")).toBeFocused();
+});
+
 test("a collapsed item shows its children and stays collapsed, and + adds to it", async ({
   account,
   openDevice,

@@ -1,5 +1,5 @@
 export const SEPARATOR_WIDTH = 24;
-export const MORE_WIDTH = 32;
+export const MORE_WIDTH = 28;
 /** Text in the header grows with the system's size up to this. */
 export const MAX_FONT_SCALE = 1.5;
 
@@ -7,7 +7,7 @@ const MIN_TARGET = 44;
 const PADDING = 8;
 const CHARACTER_WIDTH = 7;
 /** A long label is cut to no less than this many characters' width. */
-const FEWEST_CHARACTERS = 8;
+const FEWEST_CHARACTERS = 6;
 
 /** The least room that a crumb is worth showing in. It is a guess, which saves measuring twice. */
 export function leastWidth(label: string, fontScale: number): number {

@@ -1,9 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
 import { matchRanges } from "@nested-list-notes/outline/text-match";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { ChoiceRow } from "@/components/picker/choice-row";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
@@ -63,10 +62,14 @@ interface LongListProps extends Pick<ZoomListSheetProps, "choices" | "currentInd
   row(choice: ZoomChoice): ReactNode;
 }
 
+/** Its rows have one known height, so it opens at row 10,000 without laying out those before it. */
 function LongList({ choices, currentIndex, row }: LongListProps) {
   const { t } = useLingui();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
+  const list = useRef<FlatList<ZoomChoice>>(null);
+  const height = Math.max(48, Math.ceil(24 * useWindowDimensions().fontScale) + 12);
+  const start = query ? 0 : Math.max(0, currentIndex - LEAD_IN);
   return (
     <>
       <Field
@@ -79,12 +82,18 @@ function LongList({ choices, currentIndex, row }: LongListProps) {
         value={typed}
         onChangeText={setTyped}
       />
-      <FlashList
+      <FlatList
         key={query}
+        ref={list}
         data={query ? narrowed(choices, query) : choices}
-        initialScrollIndex={query || currentIndex <= LEAD_IN ? undefined : currentIndex - LEAD_IN}
+        getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+        initialScrollIndex={start}
+        initialNumToRender={2 * LEAD_IN + 2}
+        windowSize={5}
+        // The sheet gets its height after the first layout, too late for the initial index.
+        onLayout={() => list.current?.scrollToOffset({ offset: start * height, animated: false })}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <>{row(item)}</>}
+        renderItem={({ item }) => <View style={{ height }}>{row(item)}</View>}
         ListEmptyComponent={<Text tone="muted" className="px-5 py-4">{t`No item matches`}</Text>}
       />
     </>

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from "react";
+import { useEffect, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { MOTION_MS, START_OFFSET, START_OPACITY, type ZoomTransitionProps } from "./zoom-motion";
 
@@ -16,6 +16,22 @@ export function ZoomTransition({ arrival, children }: ZoomTransitionProps) {
     );
     return () => motion.cancel();
   }, [arrival]);
+
+  // The cell that had the focus now shows another item, which the next shortcut would act on.
+  useEffect(() => {
+    if (arrival.direction === "none") return;
+    const element = page.current as unknown as HTMLElement;
+    const timer = setTimeout(() => {
+      const focused = document.activeElement as HTMLElement;
+      if (focused.isContentEditable || !(focused === document.body || element.contains(focused)))
+        return;
+      const heir = arrival.markId ? `[data-item-id="${arrival.markId}"]` : "h1";
+      focused.blur();
+      element.querySelector<HTMLElement>(heir)?.focus({ preventScroll: true });
+    });
+    return () => clearTimeout(timer);
+  }, [arrival]);
+
   return (
     <View ref={page} className="flex-1">
       {children}
