@@ -16,7 +16,11 @@ const dueAt = (at) => ({
 });
 
 const row = (page, text) => page.getByRole("treeitem").filter({ hasText: text });
-const stored = async (account, id) => (await account.pull()).items.find((item) => item.id === id);
+/** An item as the server has it, with the defaults that a pull leaves out. */
+async function stored(account, id) {
+  const { items } = await account.pull();
+  return { done: false, startDay: null, dueDay: null, ...items.find((item) => item.id === id) };
+}
 
 async function openDetails(page, text) {
   await row(page, text).hover();
@@ -199,7 +203,7 @@ test("at its time a task turns overdue and reminds, and the reminder zooms to it
   await page.getByRole("tab", { name: "Settings" }).click();
   await expect(widget(page)).toContainText("Dentist");
   await page.getByRole("tab", { name: "Outline" }).click();
-  await expect(row(page, "Dentist")).toContainText("Due Today, 11:00");
+  await expect(row(page, "Dentist")).toContainText("Due today, 11:00");
 
   await page.clock.fastForward("01:00:01");
   await expect(row(page, "Dentist")).toContainText("Overdue · Today, 11:00");

@@ -3,18 +3,21 @@ import { dateOf, dayStart, isOverdue, type LocalDate } from "@nested-list-notes/
 import type { Item } from "@nested-list-notes/outline/model";
 import { formatAs } from "@/lib/date-format";
 
-function dayLabel(at: number, now: number): string {
+type Place = "alone" | "in-sentence";
+
+function dayLabel(at: number, now: number, place: Place): string {
   const day = dayStart(at);
-  if (day === dayStart(now)) return t`Today`;
-  if (day === dayStart(now, 1)) return t`Tomorrow`;
-  if (day === dayStart(now, -1)) return t`Yesterday`;
+  const isAlone = place === "alone";
+  if (day === dayStart(now)) return isAlone ? t`Today` : t`today`;
+  if (day === dayStart(now, 1)) return isAlone ? t`Tomorrow` : t`tomorrow`;
+  if (day === dayStart(now, -1)) return isAlone ? t`Yesterday` : t`yesterday`;
   const isThisYear = new Date(at).getFullYear() === new Date(now).getFullYear();
   return formatAs(isThisYear ? "day" : "dayInYear", at);
 }
 
 /** "Today", "Tomorrow, 9:00 AM" or "Jul 20", as seen at `now`. */
-export function dateLabel({ at, hasTime }: LocalDate, now: number): string {
-  const day = dayLabel(at, now);
+export function dateLabel({ at, hasTime }: LocalDate, now: number, place: Place = "alone"): string {
+  const day = dayLabel(at, now, place);
   return hasTime ? `${day}, ${formatAs("time", at)}` : day;
 }
 
@@ -22,9 +25,11 @@ export function dateLabel({ at, hasTime }: LocalDate, now: number): string {
 export function datesLabel(item: Item, now: number): string {
   const start = dateOf(item, "start");
   const due = dateOf(item, "due");
-  const from = start && dateLabel(start, now);
-  if (!due) return from ? t`Starts ${from}` : "";
-  const date = dateLabel(due, now);
+  const last = due ?? start;
+  if (!last) return "";
+  const date = dateLabel(last, now);
   if (isOverdue(item, now)) return t`Overdue · ${date}`;
-  return from && from !== date ? `${from} – ${date}` : t`Due ${date}`;
+  if (start && start.at !== last.at) return `${dateLabel(start, now)} – ${date}`;
+  const when = dateLabel(last, now, "in-sentence");
+  return due ? t`Due ${when}` : t`Starts ${when}`;
 }

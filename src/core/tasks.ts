@@ -26,7 +26,7 @@ function askIfTimed(item: Item | undefined): void {
 function whatComesNext(item: Item): string {
   const next = dateOf(item, "due") ?? dateOf(item, "start");
   if (item.done || !next) return t`Done. That was its last repeat.`;
-  const date = dateLabel(next, Date.now());
+  const date = dateLabel(next, Date.now(), "in-sentence");
   return item.dueAt === null ? t`Done. Next start: ${date}` : t`Done. Next due: ${date}`;
 }
 

@@ -8,7 +8,7 @@ interface DraftFieldProps extends ComponentProps<typeof Field> {
 }
 
 /** A field whose text counts once the user leaves it, so that half a value is never saved. */
-export function DraftField({ value, onCommit, ...field }: DraftFieldProps) {
+export function DraftField({ value, onCommit, className, ...field }: DraftFieldProps) {
   const [draft, setDraft] = useState<{ text: string; over: string; error?: string } | null>(null);
   const current = draft?.over === value ? draft : null;
 
@@ -26,6 +26,8 @@ export function DraftField({ value, onCommit, ...field }: DraftFieldProps) {
       {...field}
       value={current?.text ?? value}
       error={current?.error}
+      // An error needs more room than a short field has.
+      className={current?.error ? "w-full" : className}
       onChangeText={(text) => setDraft({ text, over: value })}
       onBlur={commit}
       onSubmitEditing={commit}

@@ -3,8 +3,7 @@ import type { Repeat } from "@nested-list-notes/outline/commands/tasks";
 import { midnightOf } from "@nested-list-notes/outline/dates";
 import type { Day } from "@nested-list-notes/outline/model";
 import { endDayOf } from "@nested-list-notes/outline/repeat";
-import { View } from "react-native";
-import { Chip } from "@/components/ui/chip";
+import { Pressable, View } from "react-native";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { formatAs } from "@/lib/date-format";
@@ -99,20 +98,46 @@ function Weekdays({ repeat, onChange }: RepeatProps) {
       weekdays: week.filter((each) => chosen.includes(each) !== (each === weekday)),
     });
   return (
-    <View role="group" aria-label={t`Weekdays`} className="flex-row flex-wrap gap-x-1">
-      {week.map((weekday) => {
-        // 2023 began on a Sunday.
-        const sample = new Date(2023, 0, 1 + weekday, 12).getTime();
-        return (
-          <Chip
-            key={weekday}
-            label={formatAs("shortWeekday", sample)}
-            fullLabel={formatAs("weekday", sample)}
-            selected={chosen.includes(weekday)}
-            onPress={() => toggle(weekday)}
-          />
-        );
-      })}
+    <View role="group" aria-label={t`Weekdays`} className="flex-row gap-1">
+      {week.map((weekday) => (
+        <Weekday
+          key={weekday}
+          weekday={weekday}
+          isChosen={chosen.includes(weekday)}
+          onPress={() => toggle(weekday)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface WeekdayProps {
+  weekday: number;
+  isChosen: boolean;
+  onPress(): void;
+}
+
+/** Narrower than a chip, so that the week fits on one line. */
+function Weekday({ weekday, isChosen, onPress }: WeekdayProps) {
+  // 2023 began on a Sunday.
+  const sample = new Date(2023, 0, 1 + weekday, 12).getTime();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isChosen}
+      aria-label={formatAs("weekday", sample)}
+      onPress={onPress}
+      className={`min-h-11 flex-1 items-center justify-center rounded-lg border active:opacity-70 ${isChosen ? "border-accent bg-accent-soft" : "border-border bg-background"}`}
+    >
+      <Text
+        variant="small"
+        tone={isChosen ? "accent" : "plain"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={isChosen ? "font-semibold" : undefined}
+      >
+        {formatAs("shortWeekday", sample)}
+      </Text>
+    </Pressable>
   );
 }
