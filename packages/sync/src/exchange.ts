@@ -9,7 +9,7 @@ export interface Progress {
   total: number;
 }
 
-const BATCH_CHANGES = 2000;
+const BATCH_CHANGES = 4000;
 const WAIT_SECONDS = 25;
 /** Failures that say nothing against the change itself. */
 const NOT_A_VERDICT = [401, 408, 409, 410, 429];

@@ -66,12 +66,12 @@ describe("a change", () => {
   });
 
   test("is not sent again after a restart, once it is acknowledged", async () => {
-    replica.write(Array.from({ length: 3000 }, (_, index) => create(`new-${index}`)));
+    replica.write(Array.from({ length: 5000 }, (_, index) => create(`new-${index}`)));
     http.interfere = () => (http.pushes.length > 1 ? unreachable() : undefined);
     await replica.syncNow();
     await replica.close();
     replica = await openTestReplica({ storage });
-    expect([replica.outline.tree.size, replica.status.waiting]).toEqual([3002, 1000]);
+    expect([replica.outline.tree.size, replica.status.waiting]).toEqual([5002, 1000]);
   });
 });
 
