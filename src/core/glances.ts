@@ -11,8 +11,9 @@ import { useSession } from "@/stores/session-store";
 import { closeSheet } from "@/stores/sheet-store";
 import { useTheme } from "@/stores/theme-store";
 import { publishWidgets } from "@/widgets/publish";
+import { itemLabel } from "./item-label";
 import { checkPermission } from "./reminder-permission";
-import { glanceTitle, widgetTimeline } from "./widget-timeline";
+import { widgetTimeline } from "./widget-timeline";
 import { zoomTo } from "./zoom";
 
 /** How long edits must rest before the dated items are read again. */
@@ -43,7 +44,7 @@ async function refreshReminders(tree: Tree | null): Promise<number> {
     return Number.POSITIVE_INFINITY;
   }
   const now = Date.now();
-  const { cancel, schedule } = planReminders(tree, now, pending, (item) => glanceTitle(tree, item));
+  const { cancel, schedule } = planReminders(tree, now, pending, (item) => itemLabel(tree, item));
   await Promise.all(cancel.map((itemId) => notifications.cancel(itemId)));
   // iOS refuses a time that passed while this ran, which must not cost the others theirs.
   await Promise.allSettled(

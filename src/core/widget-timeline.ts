@@ -2,27 +2,12 @@ import { t } from "@lingui/core/macro";
 import { dateOf, dayStart, isOverdue, type LocalDate } from "@nested-list-notes/outline/dates";
 import { dueFeed } from "@nested-list-notes/outline/due-feed";
 import type { Item, Theme } from "@nested-list-notes/outline/model";
-import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
 import { Tree } from "@nested-list-notes/outline/tree";
 import { formatAs } from "@/lib/date-format";
 import { zoomPath } from "@/lib/paths";
 import type { WidgetLine, WidgetView } from "@/widgets/widget-data";
 import { dateLabel } from "./date-labels";
-
-const TITLE_LENGTH = 120;
-
-/** One line that names an item outside the app. */
-export function glanceTitle(tree: Tree, item: Item): string {
-  const words = { deleted: t`(deleted item)`, untitled: t`Untitled` };
-  const start = displayText(tree, item, words).trimStart().slice(0, TITLE_LENGTH);
-  // The cut can split a surrogate pair, which the system's stores refuse.
-  return (
-    start
-      .replace(/[\uD800-\uDBFF]$/, "")
-      .replace(/\s+/g, " ")
-      .trim() || words.untitled
-  );
-}
+import { itemLabel } from "./item-label";
 
 function lineFor(tree: Tree, item: Item, now: number): WidgetLine {
   const { at, hasTime } = dateOf(item, "due") as LocalDate;
@@ -31,7 +16,7 @@ function lineFor(tree: Tree, item: Item, now: number): WidgetLine {
   const overdue = isOverdue(item, now);
   return {
     id: item.id,
-    title: glanceTitle(tree, item),
+    title: itemLabel(tree, item),
     when: overdue ? t`Overdue · ${date}` : date,
     overdue,
     url: `nestedlistnotes:/${zoomPath(item.id)}`,

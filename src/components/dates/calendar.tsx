@@ -3,7 +3,7 @@ import type { Day } from "@nested-list-notes/outline/model";
 import { getCalendars, getLocales } from "expo-localization";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import DateTimePicker, { type CalendarComponents } from "react-native-ui-datepicker";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -21,7 +21,10 @@ const STYLES = { button_prev: ARROW, button_next: ARROW, month: { flex: 1 }, yea
 
 /** 0 is Sunday. A browser that doesn't say gets Monday. */
 export function firstWeekday(): number {
-  return (getCalendars()[0].firstWeekday ?? 2) - 1;
+  const first = getCalendars()[0].firstWeekday;
+  if (first === null) return 1;
+  // Phones count from Sunday as 1, and browsers from Monday.
+  return Platform.OS === "web" ? first % 7 : first - 1;
 }
 
 interface CellProps {

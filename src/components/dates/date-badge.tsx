@@ -28,6 +28,7 @@ function Badge({ item }: DateBadgeProps) {
   const text = datesLabel(item, now);
   return (
     <View
+      accessible
       role="img"
       aria-label={item.repeatRule && text ? t`${text}, repeats` : text || t`Repeats`}
       className={`max-w-full flex-row items-center gap-1 self-start rounded-sm px-1.5 py-0.5 ${overdue ? "bg-destructive-soft" : "bg-muted"}`}
