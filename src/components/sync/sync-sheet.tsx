@@ -1,13 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import Clock from "lucide-react-native/icons/clock";
 import Upload from "lucide-react-native/icons/upload";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Sheet } from "@/components/ui/sheet";
 import { useSyncStatus } from "@/hooks/use-sync-status";
+import { hideToast } from "@/lib/toast";
 import { useAccountStore } from "@/stores/account-store";
 import type { SheetProps } from "@/stores/sheet-store";
 import { SetAsideChanges } from "./set-aside-changes";
@@ -20,6 +21,8 @@ export function SyncSheet({ onClose }: SheetProps<"sync">) {
   const replica = useAccountStore((state) => state.account?.replica);
   const status = useSyncStatus((all) => all);
   const [isTrying, setTrying] = useState(false);
+  // A warning about sync would lie over its own details.
+  useEffect(() => hideToast(), []);
   if (!replica || !status) return null;
 
   const { state, waiting, setAside, lastSyncedAt, storageFailed, problem } = status;
