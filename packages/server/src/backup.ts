@@ -73,13 +73,12 @@ export async function restore(config: Config, file: string): Promise<void> {
   prepareDataFolder(config.dataDir);
   const current = databaseFile(config.dataDir);
   const draft = join(config.dataDir, "restoring.sqlite");
-  const canCarryOver = isReadable(current);
+  // A database from a newer release is sound, yet doesn't open.
+  const previous = isReadable(current) ? await openSqlite(current).catch(() => null) : null;
   try {
     copyDatabase(resolve(file), draft);
     const restored = await openSqlite(draft);
-    const previous = canCarryOver ? await openSqlite(current) : null;
     await reconcileRestore(restored.db, previous?.db ?? null, Date.now());
-    await previous?.close();
     await restored.scrub();
     await restored.close();
   } catch (error) {
@@ -88,6 +87,8 @@ export async function restore(config: Config, file: string): Promise<void> {
     throw new OperatorError(
       `Cannot restore from ${file}: ${reasonOf(error)}. Nothing was changed.`,
     );
+  } finally {
+    await previous?.close();
   }
 
   const replaced = join(config.dataDir, `replaced-${Date.now()}.sqlite`);
@@ -95,7 +96,7 @@ export async function restore(config: Config, file: string): Promise<void> {
     if (existsSync(current + ending)) renameSync(current + ending, replaced + ending);
   }
   renameSync(draft, current);
-  reportRestore(canCarryOver);
+  reportRestore(previous !== null);
   if (existsSync(replaced)) {
     console.log(`The old database is now ${replaced}. Delete it once all is well.`);
   }

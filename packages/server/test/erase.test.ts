@@ -39,6 +39,15 @@ describe.each(databases)("erasing on %s", (database) => {
     expect((await a.pull()).child.content).toBe("still wanted");
   });
 
+  test("a branch 10,000 deep is erased to its end", async () => {
+    const chain = Array.from({ length: 10_000 }, (_, n) =>
+      a.create(`n${n}`, n ? `n${n - 1}` : null),
+    );
+    await a.push([...chain, a.change("n0", { deleted: true }, 5)]);
+    expect((await erase(["n0"])).status).toBe(204);
+    expect((await b.pull()).n9999).toMatchObject({ content: "", erased: true });
+  });
+
   test("nothing revives a tombstone", async () => {
     await erase(["top"]);
     await b.edit("top", { deleted: false, parentId: "kept", sortKey: "a1" }, 99);

@@ -1,5 +1,4 @@
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
-import { sql } from "kysely";
 import type { Db } from "../db/schema";
 import { lockUser, nextStamp } from "../db/stamps";
 import { ApiError } from "../errors";
@@ -27,21 +26,26 @@ async function requireDeleted(trx: Db, userId: string, ids: ItemId[]): Promise<v
   }
 }
 
+async function childrenOf(trx: Db, userId: string, ids: ItemId[]): Promise<ItemId[]> {
+  const children = [];
+  for (const batch of batches(ids)) {
+    const rows = await trx
+      .selectFrom("records")
+      .select("id")
+      .where(ownedBy(userId))
+      .where("parent_id", "in", batch)
+      .execute();
+    for (const { id } of rows) children.push(id);
+  }
+  return children;
+}
+
+/** Level by level: given a recursive query, PostgreSQL may scan the table once for each. */
 async function withDescendants(trx: Db, userId: string, tops: ItemId[]): Promise<ItemId[]> {
   const found = new Set<ItemId>();
-  for (const batch of batches(tops)) {
-    const starts = batch.filter((id) => !found.has(id));
-    if (starts.length === 0) continue;
-    const { rows } = await sql<{ id: ItemId }>`
-      with recursive branch as (
-        select id from records
-        where id in (${sql.join(starts)}) and ${ownedBy(userId)} and entity = 'item' and erased = 0
-        union
-        select records.id from branch cross join records
-        where parent_id = branch.id and ${ownedBy(userId)}
-      )
-      select id from branch`.execute(trx);
-    for (const { id } of rows) found.add(id);
+  for (let level = tops; level.length > 0; ) {
+    for (const id of level) found.add(id);
+    level = (await childrenOf(trx, userId, level)).filter((id) => !found.has(id));
   }
   return [...found];
 }
@@ -61,25 +65,12 @@ export async function eraseItems(trx: Db, userId: string, ids: ItemId[], now: nu
     });
     await saveEntries(trx, userId, "item", tombstones);
   }
-  for (const batch of batches(ids)) {
-    const left = await trx
-      .selectFrom("records")
-      .where(ownedBy(userId))
-      .select("id")
-      .where("parent_id", "in", batch)
-      .execute();
-    const orphans = await loadEntries(
-      trx,
-      userId,
-      "item",
-      left.map(({ id }) => id),
-    );
-    for (const orphan of orphans) {
-      orphan.fields.parentId = null;
-      orphan.stamp = stamp = nextStamp(stamp, now);
-    }
-    await saveEntries(trx, userId, "item", orphans);
+  const orphans = await loadEntries(trx, userId, "item", await childrenOf(trx, userId, ids));
+  for (const orphan of orphans) {
+    orphan.fields.parentId = null;
+    orphan.stamp = stamp = nextStamp(stamp, now);
   }
+  await saveEntries(trx, userId, "item", orphans);
   await trx.updateTable("users").set({ last_stamp: stamp }).where("id", "=", userId).execute();
 }
 

@@ -7,6 +7,8 @@ import { z } from "zod";
 import { ApiError } from "../errors";
 import { Refusal } from "./refusal";
 
+const LONGEST_WORTH_CLEANING = 20 * MAX_ITEM_LENGTH;
+
 const envelopeSchema = pushRequestSchema.extend({ changes: z.array(z.unknown()) });
 
 function invalid(error: z.ZodError, within: PropertyKey[], changeId?: string): ApiError {
@@ -16,8 +18,10 @@ function invalid(error: z.ZodError, within: PropertyKey[], changeId?: string): A
 }
 
 function cleanContent(html: string, changeId: string): string {
-  const content = sanitizeContent(html);
-  if (!isTooLong(content)) return content;
+  if (html.length <= LONGEST_WORTH_CLEANING) {
+    const content = sanitizeContent(html);
+    if (!isTooLong(content)) return content;
+  }
   const message = `An item holds at most ${MAX_ITEM_LENGTH.toLocaleString("en")} characters.`;
   throw new Refusal("too_long", "content", message).naming(changeId);
 }

@@ -104,14 +104,18 @@ export class WorkingTree {
       this.hold(entry);
   }
 
+  /** Subqueries, not a join, which PostgreSQL may turn into a scan of the table for each level. */
   private async readPaths(starts: ParentId[]) {
+    const items = sql`records where ${ownedBy(this.userId)} and entity = 'item'`;
     const { rows } = await sql<{ id: ItemId; parent_id: ParentId; deleted: number }>`
       with recursive path as (
-        select id, parent_id, deleted from records
-        where id in (${sql.join(starts)}) and ${ownedBy(this.userId)} and entity = 'item'
+        select id, parent_id, deleted from ${items} and id in (${sql.join(starts)})
         union
-        select records.id, records.parent_id, records.deleted from path cross join records
-        where records.id = path.parent_id and ${ownedBy(this.userId)} and entity = 'item'
+        select
+          parent_id,
+          (select parent_id from ${items} and id = path.parent_id),
+          (select deleted from ${items} and id = path.parent_id)
+        from path where parent_id is not null
       )
       select * from path`.execute(this.db);
     return rows;
