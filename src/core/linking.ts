@@ -15,7 +15,14 @@ import { closeSheet } from "@/stores/sheet-store";
 import { useZoom } from "@/stores/zoom-store";
 import { stopEditing } from "./editing";
 import { zoomTo } from "./zoom";
-import { adoptStep, forgetRequestedZoom, isDeleted, rememberVisit, revisit } from "./zoom-visits";
+import {
+  adoptStep,
+  followAccounts,
+  forgetRequestedZoom,
+  isDeleted,
+  rememberVisit,
+  revisit,
+} from "./zoom-visits";
 
 // React Navigation's own linking makes a history entry only for a new screen. Zooms are steps within
 // one screen, so the history is kept here, and the navigators follow it and report to it.
@@ -165,6 +172,7 @@ function onReady(): void {
 }
 
 trail.onWalk(onWalk);
+followAccounts();
 
 /** Props for the NavigationContainer. */
 export const linking = { onReady, onStateChange };

@@ -157,13 +157,13 @@ export function forgetRequestedZoom(): void {
   reopensLast = true;
 }
 
-let leave: (() => void) | undefined;
-function followAccount(account: OpenAccount | null): void {
-  leave?.();
-  leave = account ? enter(account) : undefined;
+/** Gives each account that opens the zoom that the address asks for, or else its last one. */
+export function followAccounts(): void {
+  const enterIfOpen = (account: OpenAccount | null) => (account ? enter(account) : undefined);
+  let leave = enterIfOpen(useAccountStore.getState().account);
+  useAccountStore.subscribe(({ account }, before) => {
+    if (account === before.account) return;
+    leave?.();
+    leave = enterIfOpen(account);
+  });
 }
-
-followAccount(useAccountStore.getState().account);
-useAccountStore.subscribe(({ account }, before) => {
-  if (account !== before.account) followAccount(account);
-});

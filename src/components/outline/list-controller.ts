@@ -83,11 +83,12 @@ export class ListController {
     else this.goTo({ place: this.place(), show: { rowId: id, how: "offsetRevealing" } });
   }
 
-  readonly onScroll = (y: number): void => {
+  /** Answers whether the user has moved the view. */
+  onScroll(y: number): boolean {
     const distance = y - this.y;
-    if (Math.abs(distance) < 1) return;
+    if (Math.abs(distance) < 1) return false;
     this.y = y;
-    if (this.goal) return;
+    if (this.goal) return false;
     if (this.laidOut === this.page.rows) this.look();
     else this.inView = this.inView.map((at) => ({ ...at, offset: at.offset - distance }));
     clearTimeout(this.resting);
@@ -96,7 +97,8 @@ export class ListController {
     // Only a leap gets to the top of a window that has more above it.
     if (y <= 0 && this.page.moreAbove) this.goTo({ place: TOP });
     else this.grow();
-  };
+    return true;
+  }
 
   /** FlashList has measured and placed `rows`, and nothing is painted yet. */
   onLayout(rows: readonly Row[]): void {

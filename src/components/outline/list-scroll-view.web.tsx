@@ -55,8 +55,13 @@ export function ListScrollView(props: ListScrollViewProps) {
       ref={view}
       style={[style, NO_ANCHOR]}
       scrollEventThrottle={1}
-      // React would draw the new rows after this frame, which would be painted without them.
-      onScroll={(event) => flushSync(() => onScroll?.(event))}
+      onScroll={(event) =>
+        // Drawn within this frame, so FlashList must not skip ahead to make up for being late.
+        flushSync(() => {
+          onScroll?.(event);
+          reportOffset(onScroll, view.current?.getScrollableNode().scrollTop, 2);
+        })
+      }
     >
       {Children.map(children, (child) =>
         holdsCells(child) ? (

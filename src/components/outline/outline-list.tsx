@@ -7,6 +7,7 @@ import { MovableRow } from "@/components/gestures/movable-row";
 import { OutlineGestures } from "@/components/gestures/outline-gestures";
 import { OutlineRow } from "@/components/row/outline-row";
 import { BULLET_WIDTH, indentOf, maxIndentLevel } from "@/components/row/row-metrics";
+import type { Arrival } from "@/stores/zoom-store";
 import { EmptyPage } from "./empty-page";
 import { ListController } from "./list-controller";
 import { ListScrollView } from "./list-scroll-view";
@@ -15,7 +16,8 @@ import type { ScrollReport } from "./scroll-report";
 import { ZoomTransition } from "./zoom-transition";
 
 const MARK_MS = 1200;
-const DRAW_DISTANCE = 250;
+/** A new page draws little more than what shows. It draws ahead once it is scrolled. */
+const DRAW_DISTANCE = { still: 60, scrolled: 450 };
 /** The controller keeps the place, for rows and title alike. */
 const NOT_MAINTAINED = { disabled: true };
 /** Leaves the last row clear of the floating buttons. */
@@ -45,6 +47,7 @@ export function OutlineList({ tree, width }: OutlineListProps) {
     return () => clearTimeout(timer);
   }, [arrival]);
 
+  const [scrolledIn, setScrolledIn] = useState<Arrival>();
   const deepest = maxIndentLevel(width);
   return (
     <ZoomTransition arrival={arrival}>
@@ -60,12 +63,13 @@ export function OutlineList({ tree, width }: OutlineListProps) {
           renderItem={({ item }) => <ListRow id={item.id} depth={item.depth} deepest={deepest} />}
           renderScrollComponent={ListScrollView}
           overrideProps={{ scroller: controller.scroller, initialDrawBatchSize: 32 }}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={scrolledIn === arrival ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.still}
+          maxItemsInRecyclePool={4}
           maintainVisibleContentPosition={NOT_MAINTAINED}
           contentContainerStyle={CONTENT}
           keyboardShouldPersistTaps="handled"
           onScroll={({ isOwn, nativeEvent }: ScrollReport) => {
-            if (!isOwn) controller.onScroll(nativeEvent.contentOffset.y);
+            if (!isOwn && controller.onScroll(nativeEvent.contentOffset.y)) setScrolledIn(arrival);
           }}
           onCommitLayoutEffect={() => controller.onLayout(rows)}
           ListHeaderComponent={<PageTitle zoomId={zoomId} />}

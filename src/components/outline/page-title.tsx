@@ -1,4 +1,6 @@
 import type { ParentId } from "@nested-list-notes/outline/model";
+import { useLayoutState } from "@shopify/flash-list";
+import { useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { BacklinkList } from "@/components/details/backlink-list";
 import { EditableText } from "@/components/editor/editable-text";
@@ -13,9 +15,20 @@ interface PageTitleProps {
 /** The zoomed item, above its rows. Root has no title. */
 export function PageTitle({ zoomId }: PageTitleProps) {
   const item = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.get(zoomId) : undefined));
+  // FlashList notices when a row changes its height, but not when its header does.
+  const [, setLaidOut] = useLayoutState<unknown>(null);
+  const last = useRef(item);
+  useLayoutEffect(() => {
+    if (last.current?.id === item?.id && last.current !== item) setLaidOut(item);
+    last.current = item;
+  });
+
   if (!item) return <View className="h-1" />;
   return (
-    <View className="gap-2 px-4 pt-1 pb-2">
+    <View
+      onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.height)}
+      className="gap-2 px-4 pt-1 pb-2"
+    >
       <View className="flex-row items-start">
         {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
         <View className="min-w-0 flex-1">

@@ -19,9 +19,9 @@ export type ScrollReport = NativeSyntheticEvent<NativeScrollEvent> & { isOwn?: t
  * FlashList learns its offset only from scroll events, which come a frame late. It also draws ahead
  * by the median speed of the last five, so three alike keep a leap from counting as speed.
  */
-export function reportOffset(onScroll: ScrollViewProps["onScroll"], y: number): void {
+export function reportOffset(onScroll: ScrollViewProps["onScroll"], y: number, times = 3): void {
   const event = { isOwn: true, nativeEvent: { contentOffset: { x: 0, y } } } as ScrollReport;
-  for (let count = 0; count < 3; count++) onScroll?.(event);
+  for (let count = 0; count < times; count++) onScroll?.(event);
 }
 
 /** A ref to the scroll view that FlashList's own ref follows. */
