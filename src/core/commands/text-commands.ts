@@ -8,6 +8,7 @@ import Code from "lucide-react-native/icons/code";
 import Italic from "lucide-react-native/icons/italic";
 import Link from "lucide-react-native/icons/link";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
+import { Platform } from "react-native";
 import { useEditing } from "@/stores/editing-store";
 import { openSheet } from "@/stores/sheet-store";
 import { liveEditedText } from "../editing";
@@ -19,6 +20,9 @@ const inEditor = {
   places: ["toolbar"],
   isEnabled: () => useEditing.getState().itemId !== null,
 } as const;
+
+/** A browser's editor takes these keys itself, since it knows which line the caret is on. */
+const onPhones = (key: string) => (Platform.OS === "web" ? undefined : { key });
 
 /** Its id is the style's name, by which the toolbar shows it as on or off. */
 function styleCommand(id: Style, looks: Pick<Command, "label" | "icon" | "shortcut">): Command {
@@ -53,6 +57,7 @@ export const textCommands: Command[] = [
     id: "previous-row",
     label: msg`Edit the row above`,
     icon: ChevronUp,
+    shortcut: onPhones("ArrowUp"),
     ...inEditor,
     run: () => moveToRow(-1),
   },
@@ -60,6 +65,7 @@ export const textCommands: Command[] = [
     id: "next-row",
     label: msg`Edit the row below`,
     icon: ChevronDown,
+    shortcut: onPhones("ArrowDown"),
     ...inEditor,
     run: () => moveToRow(1, Infinity),
   },

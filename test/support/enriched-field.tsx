@@ -1,0 +1,112 @@
+import { useImperativeHandle, useLayoutEffect } from "react";
+import { Platform, View } from "react-native";
+
+const ENTITIES = { lt: "<", gt: ">", amp: "&", "#34": '"' };
+
+/** The text that the library's parsers make of its own HTML. Android's collapses spaces. */
+function textOf(html) {
+  const lines = [...html.matchAll(/<p>(.*?)<\/p>|<br>/g)].map(([, line = ""]) =>
+    line.replace(/<[^>]*>/g, "").replace(/&(#?\w+);/g, (_, name) => ENTITIES[name]),
+  );
+  if (Platform.OS === "ios") return lines.join("\n");
+  const collapsed = lines.map((line) => line.replace(/^ +/, "").replace(/ +/g, " "));
+  return collapsed.join("\n").replace(/\n+$/, "");
+}
+
+/**
+ * Stands in for the native side of react-native-enriched-html, after its source. Keys change the
+ * field at once; events and commands wait in queues, as they do between the two threads.
+ */
+class Field {
+  text = "";
+  html = "";
+  start = 0;
+  end = 0;
+  mounts = 0;
+  isFocused = false;
+  calls = [];
+  props = null;
+  private events = [];
+  private commands = [];
+
+  handle = {
+    focus: () => this.later("focus", () => (this.isFocused = true)),
+    blur: () =>
+      this.later("blur", () => {
+        this.isFocused = false;
+        this.emit("onBlur", {});
+      }),
+    toggleBold: () => this.later("toggleBold", () => {}),
+    setSelection: (start, end) => this.later("setSelection", () => this.select(start, end)),
+    setValue: (html) =>
+      this.later("setValue", () => {
+        this.html = html;
+        this.change(textOf(html), textOf(html).length);
+      }),
+    getHTML: () =>
+      new Promise((resolve) =>
+        this.later("getHTML", () => this.events.push(() => resolve(this.html))),
+      ),
+  };
+
+  select(start, end = start) {
+    Object.assign(this, { start, end });
+    this.emit("onChangeSelection", { start, end });
+  }
+
+  /** Replaces the selection, as a key, a suggestion or a paste does. */
+  insert(text, start = this.start) {
+    this.change(this.text.slice(0, start) + text + this.text.slice(this.end), start + text.length);
+  }
+
+  press(key) {
+    this.emit("onKeyPress", { key: key === "\n" ? "Enter" : key });
+    if (key !== "Backspace") this.insert(key);
+    else if (this.end > 0) this.insert("", Math.min(this.start, this.end - 1));
+  }
+
+  emit(name, nativeEvent) {
+    this.events.push(() => this.props[name]({ nativeEvent }));
+  }
+
+  async deliverEvents() {
+    for (const deliver of this.events.splice(0)) {
+      deliver();
+      for (let turn = 0; turn < 5; turn++) await null;
+    }
+  }
+
+  runCommands() {
+    for (const run of this.commands.splice(0)) run();
+  }
+
+  get isIdle() {
+    return this.events.length + this.commands.length === 0;
+  }
+
+  private later(name, run) {
+    this.calls.push(name);
+    this.commands.push(run);
+  }
+
+  private change(text, caret) {
+    const differs = text !== this.text;
+    this.text = text;
+    if (Platform.OS === "ios") this.select(caret);
+    if (differs || Platform.OS === "android") this.emit("onChangeText", { value: text });
+    if (Platform.OS === "android") this.select(caret);
+  }
+}
+
+export const field = new Field();
+
+export function EnrichedTextInput({ ref, ...props }) {
+  useImperativeHandle(ref, () => field.handle);
+  useLayoutEffect(() => {
+    field.props = props;
+  });
+  useLayoutEffect(() => {
+    Object.assign(field, { text: "", start: 0, end: 0, mounts: field.mounts + 1 });
+  }, []);
+  return <View accessible aria-label={props.accessibilityLabel} />;
+}
