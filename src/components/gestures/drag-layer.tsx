@@ -45,7 +45,7 @@ export function DragLayer() {
         <View
           testID="landing-line"
           className="absolute right-4 h-2.5 flex-row items-center"
-          style={{ left: line.x, top: line.y - 5 }}
+          style={{ left: line.x - 5, top: line.y - 5 }}
         >
           <View className="h-2.5 w-2.5 rounded-full border-2 border-accent" />
           <View className="h-0.5 flex-1 rounded-full bg-accent" />

@@ -1,5 +1,6 @@
 import type { Row } from "@nested-list-notes/outline/visible-rows";
 import { Gesture, type PanGesture, PointerType } from "react-native-gesture-handler";
+import { BULLET_WIDTH } from "@/components/row/row-metrics";
 import { useEditing } from "@/stores/editing-store";
 import { Drag } from "./drag";
 import { type Point, rowAt, type Surface } from "./surface";
@@ -10,8 +11,6 @@ const LONG_PRESS_MS = 350;
 const SWIPE_SLOP = { x: 16, y: 10 };
 /** The strip at either side that belongs to the swipes back and forward. */
 const SCREEN_EDGE = 24;
-/** The chevron and the bullet, before a row's text. */
-const HANDLE_WIDTH = 44;
 
 /** The pans of one list. One of them at a time may hold a row. */
 export class RowGestures {
@@ -27,7 +26,7 @@ export class RowGestures {
     const surface = this.surface();
     const row = rowAt(surface, y);
     return (
-      row?.id === useEditing.getState().itemId && x > surface.indentOf(row.depth) + HANDLE_WIDTH
+      row?.id === useEditing.getState().itemId && x > surface.indentOf(row.depth) + BULLET_WIDTH / 2
     );
   }
 

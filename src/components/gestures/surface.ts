@@ -29,7 +29,7 @@ export interface Surface {
   >;
   /** The run of rows that the list holds, which moves along as it scrolls. */
   rows: readonly Row[];
-  /** Where the bullet of a row at `depth` begins. */
+  /** The middle of the bullet of a row at `depth`. */
   indentOf(depth: number): number;
 }
 
