@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
+import { edit, expectOutline, row, sketch } from "./support/organising";
+
+async function openDetails(page, text) {
+  await page.getByRole("button", { name: `Details of ${text}`, exact: true }).click();
+  return page.getByRole("dialog");
+}
+
+test("acceptance check 7: backlinks list a referring item until it is deleted", async ({
+  account,
+  openDevice,
+}) => {
+  const id = randomUUID();
+  const ids = await account.seed([`A sees <a data-ref="${id}"></a>`, { id, content: "B" }]);
+  const page = await openDevice(PHONE);
+  await expect(row(page, "B").getByRole("button", { name: "1 backlink" })).toBeVisible();
+
+  const details = await openDetails(page, "B");
+  await expect(details.getByText("Backlinks (1)")).toBeVisible();
+  await expectAccessible(page);
+  await details.getByRole("button", { name: "A sees B" }).click();
+  await expect(page).toHaveURL(`/item/${Object.values(ids)[0]}`);
+  await page.goBack();
+
+  await (await openDetails(page, "A sees B")).getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByRole("treeitem")).toHaveText(["B"]);
+  await expect(page.getByRole("button", { name: /backlink/ })).toHaveCount(0);
+  await expect(await openDetails(page, "B")).not.toContainText("Backlinks");
+});
+
+test("the type and the tags are changed in Details", async ({ account, openDevice }) => {
+  await account.seed(["Paint #old"]);
+  const page = await openDevice();
+  const details = await openDetails(page, "Paint #old");
+  await details.getByRole("radio", { name: "Task" }).click();
+  const field = details.getByRole("textbox", { name: "New tag" });
+  await field.fill("two words");
+  await field.press("Enter");
+  await expect(details.getByRole("alert")).toContainText("1 to 40 letters");
+  await field.fill("#Größe");
+  await field.press("Enter");
+  await details.getByRole("button", { name: "Remove tag #old" }).click();
+  await expectOutline(account, "Paint #größe");
+  expect((await account.pull()).items).toMatchObject([{ kind: "task" }]);
+});
+
+test("Move to… leaves out the item's own branch", async ({ account, openDevice }) => {
+  await account.seed(sketch("box(box-lid) box-room"));
+  const page = await openDevice();
+  await (await openDetails(page, "box")).getByRole("button", { name: "Move to…" }).click();
+  const picker = page.getByRole("dialog", { name: "Move to…" });
+  await page.keyboard.type("box");
+  await expect(picker.getByRole("button", { name: /box/ })).toHaveText([/box-room/]);
+  await page.keyboard.press("Enter");
+  await expectOutline(account, "box-room(box(box-lid))");
+});
+
+test("the toast's Undo restores the deleted branch and keeps later edits", async ({
+  account,
+  openDevice,
+}) => {
+  await account.seed(sketch("a(b) c"));
+  const page = await openDevice();
+  await (await openDetails(page, "a")).getByRole("button", { name: "Delete" }).click();
+  await edit(page, "c");
+  await page.keyboard.type("!");
+  await page.getByRole("status").getByRole("button", { name: "Undo" }).click();
+  await expectOutline(account, "a(b) c!");
+});
+
+test("the toast goes after 5 seconds, and the key still undoes the delete", async ({
+  account,
+  openDevice,
+}) => {
+  await account.seed(sketch("a(b) c"));
+  const page = await openDevice({ time: new Date() });
+  await (await openDetails(page, "a")).getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("Item deleted")).toBeVisible();
+  await page.clock.fastForward(5000);
+  await expect(page.getByText("Item deleted")).toBeHidden({ timeout: 2000 });
+  await expectOutline(account, "c");
+  await page.keyboard.press("ControlOrMeta+z");
+  await expectOutline(account, "a(b) c");
+});
