@@ -2,7 +2,6 @@ import * as Notifications from "expo-notifications";
 import { activateLanguage } from "@/i18n/i18n";
 import { notifications } from "./notifications";
 
-jest.unmock("./notifications");
 jest.mock("./preferences", () => {
   const values = new Map();
   return {

@@ -23,7 +23,7 @@ export interface IosWidgetProps {
 export function iosLayout(props: IosWidgetProps, environment: WidgetEnvironment) {
   "widget";
   const { view, colors } = props;
-  const clear = containerBackground("clear", "widget");
+  const clear = containerBackground("#00000000", "widget");
   if (!view || !colors) return <Spacer modifiers={[clear]} />;
   const { next } = view;
   const lockScreen = next ? [clear, widgetURL(next.url)] : [clear];

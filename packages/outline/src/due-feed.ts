@@ -3,9 +3,9 @@ import { keepEarliest, type Timed } from "./earliest";
 import type { Day, Item } from "./model";
 import type { Tree } from "./tree";
 
-export const FEED_LINES = 5;
+const FEED_LINES = 5;
 /** How long a widget stays right without the app being opened or synced. */
-export const FEED_DAYS = 31;
+const FEED_DAYS = 31;
 
 /** What is due, from one moment until the next entry's. */
 export interface FeedEntry {

@@ -4,7 +4,7 @@ import type { Item, ItemId } from "./model";
 import type { Tree } from "./tree";
 
 /** iOS keeps 64 for an app. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 export interface Reminder {
   itemId: ItemId;
