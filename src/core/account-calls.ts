@@ -17,6 +17,11 @@ import {
 } from "./session";
 import { askProvider } from "./sign-in";
 
+// The next account on this device must see nothing of the last one.
+useSession.subscribe((now, before) => {
+  if (before.session && now.session?.token !== before.session.token) queryClient.clear();
+});
+
 function currentSession(): Session {
   const { session } = useSession.getState();
   if (!session) throw new Error(t`Sign in to continue.`);
@@ -92,7 +97,7 @@ export async function deleteAccount(proof: Proof): Promise<void> {
   await handleRefusal(session, "account_deleted");
 }
 
-/** Follows changes made on other devices, and forgets an account's answers when its session ends. */
+/** Follows changes made on other devices, and ends left tokens when the network returns. */
 export function keepAccountFresh(): () => void {
   const refresh = () => void queryClient.prefetchQuery(accountQuery);
   let stopFollowing: (() => void) | undefined;
@@ -104,14 +109,11 @@ export function keepAccountFresh(): () => void {
   follow();
   queryClient.mount();
   const network = addNetworkStateListener(({ isConnected }) => isConnected && void endLeftTokens());
-  const stops = [
-    useAccountStore.subscribe((now, before) => now.account !== before.account && follow()),
-    useSession.subscribe((now, before) => {
-      if (before.session && now.session?.token !== before.session.token) queryClient.clear();
-    }),
-  ];
+  const stopWatching = useAccountStore.subscribe(
+    (now, before) => now.account !== before.account && follow(),
+  );
   return () => {
-    for (const stop of stops) stop();
+    stopWatching();
     stopFollowing?.();
     network.remove();
     queryClient.unmount();

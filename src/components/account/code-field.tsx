@@ -11,10 +11,10 @@ const UNSEEN_INPUT = [
   { opacity: 0.02, color: "transparent", fontSize: 16 },
 ];
 
+/** The last code in the text, since the caret is kept at the end and a paste lands after what was there. */
 function pastedCode(text: string): string {
-  return (
-    new RegExp(`\\d{${CODE_LENGTH}}`).exec(text.replace(/\s/g, ""))?.[0] ?? text.replace(/\D/g, "")
-  );
+  const codes = text.replace(/\s/g, "").match(new RegExp(`\\d{${CODE_LENGTH}}(?!\\d)`, "g"));
+  return codes?.at(-1) ?? text.replace(/\D/g, "");
 }
 
 function Digit({ slot, isWrong }: { slot: SlotProps; isWrong: boolean }) {

@@ -13,6 +13,7 @@ import { downloadAccount } from "@/core/account-content";
 import { useAction } from "@/hooks/use-action";
 import { useContentSummary } from "@/hooks/use-content-summary";
 import { useSyncStatus } from "@/hooks/use-sync-status";
+import { formatAs } from "@/lib/date-format";
 
 function Count({ label, count }: { label: string; count: number }) {
   const { i18n } = useLingui();
@@ -57,9 +58,7 @@ export function ContentCard() {
         icon={RefreshCw}
         label={t`Last synced`}
         value={
-          syncedAt
-            ? i18n.date(new Date(syncedAt), { dateStyle: "medium", timeStyle: "short" })
-            : t`Not yet`
+          syncedAt ? `${formatAs("day", syncedAt)}, ${formatAs("time", syncedAt)}` : t`Not yet`
         }
       />
       <CardRow

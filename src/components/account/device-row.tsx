@@ -7,19 +7,17 @@ import { Button } from "@/components/ui/button";
 import { CardRow } from "@/components/ui/card-row";
 import { signOutDevices } from "@/core/account-calls";
 import { useAction } from "@/hooks/use-action";
+import { formatAs } from "@/lib/date-format";
 
 const ICONS = { ios: Smartphone, android: Smartphone, web: Globe, other: Monitor };
 
 export function DeviceRow({ device }: { device: SignedInDevice }) {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const name = device.name || t`Unnamed device`;
   const platform = { ios: t`iOS`, android: t`Android`, web: t`Web`, other: t`Other` }[
     device.platform
   ];
-  const lastUse = i18n.date(new Date(device.lastUsedAt), {
-    dateStyle: "medium",
-    timeStyle: "short",
-  });
+  const lastUse = `${formatAs("day", device.lastUsedAt)}, ${formatAs("time", device.lastUsedAt)}`;
   const signOut = useAction(() => signOutDevices(device.id), t`${name} is signed out`);
   return (
     <CardRow
