@@ -48,9 +48,10 @@ export const test = base.extend<
       context.on("weberror", (event) => complaints.push(event.error().stack));
       context.on("console", (line) => {
         // The browser logs every refused or offline request by itself.
-        const isOurs = !/Failed to load resource|Service Worker registration blocked/.test(
-          line.text(),
-        );
+        const isOurs =
+          !/Failed to load resource|Service Worker registration blocked|error occurred when fetching the script/.test(
+            line.text(),
+          );
         if (isOurs && ["error", "warning"].includes(line.type())) complaints.push(line.text());
       });
       if (time) await context.clock.install({ time });
