@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
 import { matchRanges } from "@nested-list-notes/outline/text-match";
-import { type ReactNode, useRef, useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { ChoiceRow } from "@/components/picker/choice-row";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
@@ -11,6 +11,7 @@ import { itemLabel } from "@/core/item-label";
 import { currentAccount } from "@/core/open-account";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
+import { EvenList } from "./even-list";
 
 /** Up to this many rows, the sheet is only as tall as they are. */
 const SHORT = 12;
@@ -62,14 +63,12 @@ interface LongListProps extends Pick<ZoomListSheetProps, "choices" | "currentInd
   row(choice: ZoomChoice): ReactNode;
 }
 
-/** Its rows have one known height, so it opens at row 10,000 without laying out those before it. */
 function LongList({ choices, currentIndex, row }: LongListProps) {
   const { t } = useLingui();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const list = useRef<FlatList<ZoomChoice>>(null);
-  const height = Math.max(48, Math.ceil(24 * useWindowDimensions().fontScale) + 12);
-  const start = query ? 0 : Math.max(0, currentIndex - LEAD_IN);
+  const shown = query ? narrowed(choices, query) : choices;
+  const rowHeight = Math.max(48, Math.ceil(24 * useWindowDimensions().fontScale) + 12);
   return (
     <>
       <Field
@@ -82,19 +81,15 @@ function LongList({ choices, currentIndex, row }: LongListProps) {
         value={typed}
         onChangeText={setTyped}
       />
-      <FlatList
+      {shown.length === 0 ? (
+        <Text tone="muted" className="px-5 py-4">{t`No item matches`}</Text>
+      ) : null}
+      <EvenList
         key={query}
-        ref={list}
-        data={query ? narrowed(choices, query) : choices}
-        getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
-        initialScrollIndex={start}
-        initialNumToRender={2 * LEAD_IN + 2}
-        windowSize={5}
-        // The sheet gets its height after the first layout, too late for the initial index.
-        onLayout={() => list.current?.scrollToOffset({ offset: start * height, animated: false })}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <View style={{ height }}>{row(item)}</View>}
-        ListEmptyComponent={<Text tone="muted" className="px-5 py-4">{t`No item matches`}</Text>}
+        count={shown.length}
+        rowHeight={rowHeight}
+        startIndex={query ? 0 : Math.max(0, currentIndex - LEAD_IN)}
+        renderRow={(index) => row(shown[index] as ZoomChoice)}
       />
     </>
   );
