@@ -1,3 +1,4 @@
+import "./plural-rules";
 import { i18n } from "@lingui/core";
 import { compileMessage } from "@lingui/message-utils/compileMessage";
 
