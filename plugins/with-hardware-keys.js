@@ -35,6 +35,7 @@ const KOTLIN = `
       key == null || (focus is android.widget.EditText && !inRow) -> false
       key == "Tab" -> inRow && !event.isAltPressed
       event.isAltPressed -> key.startsWith("Arrow")
+      key.startsWith("Arrow") -> !event.isShiftPressed && (inRow || event.isCtrlPressed)
       // Selecting all and the clipboard stay the system's.
       else -> event.isCtrlPressed && (event.isShiftPressed || key !in setOf("a", "c", "v", "x"))
     }
