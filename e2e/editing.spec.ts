@@ -66,10 +66,12 @@ test("acceptance check 1: Milk is added and indented under Groceries", async ({
   await expectRows(page, ["Groceries", ".Milk"]);
   await expect(editor(page)).toBeFocused();
   await expect(row(page, "Groceries")).toHaveAttribute("aria-expanded", "true");
-  await expectOnServer(account, ["Groceries", "Milk"]);
-  const { items } = await account.pull();
-  const named = (content) => items.find((item) => item.content === content);
-  expect(named("Milk").parentId).toBe(named("Groceries").id);
+  const parentOfMilk = async () => {
+    const { items } = await account.pull();
+    const milk = items.find((item) => item.content === "Milk");
+    return items.find((item) => item.id === milk?.parentId)?.content;
+  };
+  await expect.poll(parentOfMilk).toBe("Groceries");
   await expectAccessible(page);
 });
 
@@ -147,7 +149,7 @@ test("arrows cross rows and keep their column", async ({ openDevice, account }) 
   await press(page, "Home", "ArrowDown", "ArrowDown", "ArrowDown");
   await expect(editor(page)).toContainText("wrapped");
   await press(page, "ArrowDown", "3", "Escape");
-  await expect(row(page, "3after")).toBeFocused();
+  await expect(page.locator(":focus")).toHaveAttribute("aria-label", "3after");
 });
 
 for (const [name, device] of Object.entries({ click: DESKTOP, tap: PHONE })) {
@@ -244,15 +246,18 @@ test("pasted HTML becomes nested items with the allowed formats only", async ({
   account,
 }) => {
   await account.seed(["a"]);
-  const page = await openDevice();
+  // Without the content policy, so that a script that got through would run and fail the test.
+  const page = await openDevice({ bypassCSP: true });
   await edit(page, "a");
   await paste(page, {
-    "text/html": `<ul><li><u>b</u><script>alert(1)</script><ul><li><em>c</em><img src="data:," onerror="alert(1)"></li></ul></li>
+    "text/html": `<ul><li><u>b</u><script>console.error(1)</script><ul><li><em>c</em><img src="data:," onerror="console.error(2)"></li></ul></li>
       <li><a href="javascript:alert(1)">d</a> #Tag</li></ul>`,
   });
   await expectRows(page, ["ab", ".c", "d #Tag"]);
   await expectOnServer(account, ["ab", "<i>c</i>", "d #Tag"]);
-  await expect(page.getByRole("button", { name: "Search for #tag" })).toBeVisible();
+  await press(page, "Escape");
+  await page.getByRole("button", { name: "Search for #tag" }).click();
+  await expect(page.getByRole("tab", { name: "Search" })).toHaveAttribute("aria-selected", "true");
 });
 
 test("cut and paste keep formats, spaces and references", async ({ openDevice, account }) => {

@@ -23,6 +23,7 @@ class Field {
   start = 0;
   end = 0;
   mounts = 0;
+  requests = 0;
   isFocused = false;
   calls = [];
   props = null;
@@ -43,10 +44,12 @@ class Field {
         this.html = html;
         this.change(textOf(html), textOf(html).length);
       }),
-    getHTML: () =>
-      new Promise((resolve) =>
-        this.later("getHTML", () => this.events.push(() => resolve(this.html))),
-      ),
+    async getHTML() {
+      const requestId = ++field.requests;
+      field.later("getHTML", () =>
+        field.emit("onRequestHtmlResult", { requestId, html: field.html }),
+      );
+    },
   };
 
   select(start, end = start) {
@@ -69,11 +72,9 @@ class Field {
     this.events.push(() => this.props[name]({ nativeEvent }));
   }
 
+  /** As one batch, with no microtask in between. */
   async deliverEvents() {
-    for (const deliver of this.events.splice(0)) {
-      deliver();
-      for (let turn = 0; turn < 5; turn++) await null;
-    }
+    for (const deliver of this.events.splice(0)) deliver();
   }
 
   runCommands() {
@@ -84,7 +85,7 @@ class Field {
     return this.events.length + this.commands.length === 0;
   }
 
-  private later(name, run) {
+  later(name, run) {
     this.calls.push(name);
     this.commands.push(run);
   }
@@ -106,7 +107,7 @@ export function EnrichedTextInput({ ref, ...props }) {
     field.props = props;
   });
   useLayoutEffect(() => {
-    Object.assign(field, { text: "", start: 0, end: 0, mounts: field.mounts + 1 });
+    Object.assign(field, { text: "", start: 0, end: 0, requests: 0, mounts: field.mounts + 1 });
   }, []);
   return <View accessible aria-label={props.accessibilityLabel} />;
 }

@@ -3,6 +3,7 @@ import type { MouseEvent } from "react";
 import { RichText } from "@/components/row/rich-text";
 import { startEditing } from "@/core/editing";
 import { useItem } from "@/hooks/use-tree";
+import { hasMouse } from "@/lib/pointer";
 import { useEditing } from "@/stores/editing-store";
 import { housesEditor } from "./dom/editor";
 import { offsetAtPoint, selectionIn } from "./dom/offsets";
@@ -15,7 +16,7 @@ export function EditableText({ itemId, variant }: EditableTextProps) {
   if (!item) return null;
 
   const edit = ({ currentTarget, target, clientX, clientY }: MouseEvent<HTMLElement>) => {
-    if (isEdited || (target as Element).closest("a[href]")) return;
+    if (isEdited || (target as Element).closest("a[href], [role=button]")) return;
     const dragged = selectionIn(currentTarget);
     if (dragged && dragged.anchor !== dragged.head) {
       startEditing({ itemId, offset: dragged.head }, dragged.anchor);
@@ -23,7 +24,9 @@ export function EditableText({ itemId, variant }: EditableTextProps) {
   };
   const isTitle = variant === "title";
   const Box = isTitle ? "h1" : "div";
-  const looks = `block min-w-0 cursor-text whitespace-pre-wrap break-words ${textClasses(variant, item)}`;
+  // Under a finger, a long press on a row that is not being edited drags it.
+  const selecting = isEdited || hasMouse ? "select-text" : "";
+  const looks = `block min-w-0 cursor-text whitespace-pre-wrap break-words ${selecting} ${textClasses(variant, item)}`;
   // The editor brings its own padding, so that a click beside its text is a click in it.
   const padding = TEXT_PADDING[variant];
 

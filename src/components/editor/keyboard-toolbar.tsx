@@ -11,6 +11,12 @@ import { hasStyle } from "@/core/formatting";
 import { useTree } from "@/hooks/use-tree";
 import { useEditing } from "@/stores/editing-store";
 
+/** Delete goes last, out of the way of a thumb that is after undo. */
+function toolbarCommands(): Command[] {
+  const all = commandsAt("toolbar");
+  return [...all.filter(({ id }) => id !== "delete"), ...all.filter(({ id }) => id === "delete")];
+}
+
 const target = () => ({ itemId: useEditing.getState().itemId });
 
 /** `read` depends on the tree and the selection, and the button redraws only when its answer changes. */
@@ -36,7 +42,6 @@ function ToolbarButton({ command }: { command: Command }) {
       className={isOn ? "bg-accent-soft" : undefined}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
-      tabIndex={-1}
       onPress={() => command.run(target())}
     />
   );
@@ -56,7 +61,7 @@ export function KeyboardToolbar() {
           showsHorizontalScrollIndicator={false}
           className="shrink grow-0"
         >
-          {commandsAt("toolbar").map((command) => (
+          {toolbarCommands().map((command) => (
             <ToolbarButton key={command.id} command={command} />
           ))}
         </ScrollView>

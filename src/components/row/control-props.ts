@@ -46,3 +46,8 @@ export interface ShapeProps {
   left?: number;
   children?: ReactNode;
 }
+
+export interface InlineButtonProps extends InlineTextProps {
+  label: string;
+  onPress(): void;
+}

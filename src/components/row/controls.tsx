@@ -1,5 +1,6 @@
 import { Linking, Pressable, Text, View } from "react-native";
 import type {
+  InlineButtonProps,
   InlineLinkProps,
   InlineReferenceProps,
   InlineTextProps,
@@ -58,5 +59,13 @@ export function Shape({ className, left, children }: ShapeProps) {
     <View className={className} style={{ left }}>
       {children}
     </View>
+  );
+}
+
+export function InlineButton({ label, className, onPress, children }: InlineButtonProps) {
+  return (
+    <Text role="button" aria-label={label} className={className} onPress={onPress}>
+      {children}
+    </Text>
   );
 }

@@ -3,6 +3,7 @@
 import type { KeyboardEvent, MouseEvent } from "react";
 import { startEditing } from "@/core/editing";
 import type {
+  InlineButtonProps,
   InlineLinkProps,
   InlineReferenceProps,
   InlineTextProps,
@@ -80,6 +81,27 @@ export function InlineReference({ id, className, onPress, children }: InlineRefe
 export function Shape({ className, left, children }: ShapeProps) {
   return (
     <span className={`flex flex-col ${className}`} style={{ left }}>
+      {children}
+    </span>
+  );
+}
+
+export function InlineButton({ label, className, onPress, children }: InlineButtonProps) {
+  const pressByKey = (event: KeyboardEvent) => {
+    if (event.key !== "Enter" && event.key !== " ") return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    // biome-ignore lint/a11y/useSemanticElements: a button would wrap differently from the same words in the editor
+    <span
+      role="button"
+      tabIndex={0}
+      aria-label={label}
+      className={`cursor-pointer active:opacity-60 ${className}`}
+      onClick={() => onPress()}
+      onKeyDown={pressByKey}
+    >
       {children}
     </span>
   );

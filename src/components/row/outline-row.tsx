@@ -57,7 +57,7 @@ export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
       level={level}
       expanded={expanded}
       indent={indentOf(indentLevel)}
-      className={`flex-row items-start rounded-lg pr-1 ${marked ? "bg-accent-soft" : ""}`}
+      className={`flex-row items-start rounded-lg ${marked ? "bg-accent-soft" : ""}`}
     >
       <Guides count={indentLevel} />
       {depth > indentLevel ? <LevelNumber level={level} /> : null}

@@ -1,11 +1,13 @@
+import { t } from "@lingui/core/macro";
 import type { Item, ItemId } from "@nested-list-notes/outline/model";
 import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
-import { tagClasses } from "@/components/tags/tag-colors";
+import { openSearch } from "@/core/search";
 import { zoomTo } from "@/core/zoom";
 import { useTagColor } from "@/hooks/use-tag-color";
 import { useTree } from "@/hooks/use-tree";
-import { InlineLink, InlineReference, InlineText } from "./controls";
+import { InlineButton, InlineLink, InlineReference, InlineText } from "./controls";
 import {
+  chipClasses,
   type Run,
   referenceClasses,
   referenceWords,
@@ -29,8 +31,16 @@ function Reference({ id }: { id: ItemId }) {
 }
 
 function Tag({ run, tagId }: { run: TextRun; tagId: string }) {
-  const { text } = tagClasses(useTagColor(tagId));
-  return <InlineText className={`${runClasses(run)} ${text}`}>{run.text}</InlineText>;
+  const color = useTagColor(tagId);
+  return (
+    <InlineButton
+      label={t`Search for #${tagId}`}
+      className={`${runClasses(run)} ${chipClasses(color)}`}
+      onPress={() => openSearch({ tagIds: [tagId] })}
+    >
+      {run.text}
+    </InlineButton>
+  );
 }
 
 function RunText({ run }: { run: Run }) {

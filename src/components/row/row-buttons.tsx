@@ -59,14 +59,14 @@ export function Chevron({ itemId, text, folded }: FoldProps) {
   );
 }
 
-const DOT = "h-[3px] w-[3px] rounded-full bg-outline";
+const DOT = "h-[2.5px] w-[2.5px] rounded-full bg-outline";
 
 export function RowMenu({ itemId, text }: ButtonProps) {
   return (
     <RowButton
       label={t`Details of ${text}`}
-      className={`flex-row gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
-      width={ROW_HEIGHT}
+      className={`gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
+      width={32}
       height={ROW_HEIGHT}
       onPress={() => openSheet({ name: "details", itemId })}
     >

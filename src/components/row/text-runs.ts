@@ -7,6 +7,7 @@ import {
   type TextSpan,
 } from "@nested-list-notes/outline/rich-text/spans";
 import { findTags } from "@nested-list-notes/outline/rich-text/tags";
+import { tagClasses } from "@/components/tags/tag-colors";
 
 /** A stretch of text that looks the same throughout. */
 export type TextRun = TextSpan & { tagId?: string };
@@ -49,6 +50,12 @@ export function runClasses({ bold, italic, strike, code, href }: TextRun): strin
   ]
     .filter(Boolean)
     .join(" ");
+}
+
+/** A tag is drawn as a chip where it stands in the text. */
+export function chipClasses(color: string | null): string {
+  const { ground, text } = tagClasses(color);
+  return `rounded-md web:box-decoration-clone web:px-1 ${ground} ${text}`;
 }
 
 export function referenceClasses(isLive: boolean): string {

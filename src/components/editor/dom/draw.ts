@@ -1,13 +1,13 @@
 import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
 import { flatText, REFERENCE_MARK } from "@nested-list-notes/outline/rich-text/spans";
 import {
+  chipClasses,
   type Run,
   referenceClasses,
   referenceWords,
   runClasses,
   runsOf,
 } from "@/components/row/text-runs";
-import { tagClasses } from "@/components/tags/tag-colors";
 import type { EditedText } from "@/core/editing";
 
 function nodeOf(run: Run, { tree, account }: EditedText): Node {
@@ -19,8 +19,8 @@ function nodeOf(run: Run, { tree, account }: EditedText): Node {
     reference.textContent = referenceText(tree, run.ref, referenceWords());
     return reference;
   }
-  const color = run.tagId && tagClasses(account.outline.tags.get(run.tagId)?.color ?? null).text;
-  const className = `${runClasses(run)} ${color ?? ""}`.trim();
+  const chip = run.tagId && chipClasses(account.outline.tags.get(run.tagId)?.color ?? null);
+  const className = `${runClasses(run)} ${chip ?? ""}`.trim();
   if (!className) return new Text(run.text);
   // These two elements let a copy keep what its style alone would not say.
   const element = document.createElement(run.href ? "a" : run.code ? "code" : "span");

@@ -26,6 +26,11 @@ const FOREIGN_MARKUP = /<(u|ul|ol|h\d|blockquote|codeblock|img|span)\b|<p style/
 /** Android reports Backspace just after deleting a composed letter, with the caret already at 0. */
 const LATE_KEY_MS = 40;
 
+export interface FieldAnswer {
+  requestId: number;
+  html: string | null;
+}
+
 /**
  * Keeps the native field and the edited item alike. Only changes in plain text are taken from the
  * field, so the rest of the item never makes a round trip through its HTML.
@@ -39,7 +44,11 @@ export class FieldMirror {
   private selection: TextRange = { start: 0, end: 0 };
   /** What the field is known to show; null when it must be loaded again. */
   private shown: { itemId: string; html: string } | null = null;
-  private loading: { text: string; hasLanded: boolean } | null = null;
+  /** A load is "asked" until the field begins it, and "running" while it reports the new text. */
+  private loading: "asked" | "running" | null = null;
+  /** What waits for an answer from the field, by the number that the library gives each request. */
+  private readonly requests = new Map<number, (html: string) => void>();
+  private lastRequest = 0;
   private placements = -1;
   private switched: Style[] = [];
   private deletedAt = 0;
@@ -55,13 +64,15 @@ export class FieldMirror {
     const isStale = this.shown?.itemId !== edited.item.id || this.shown.html !== wanted.html;
     if (isStale) {
       this.shown = { itemId: edited.item.id, html: wanted.html };
-      this.loading = { text: wanted.text, hasLanded: readsAs(this.text, wanted.text) };
+      this.loading = "asked";
+      this.afterEvents(() => {
+        this.loading = "running";
+      });
       field.setValue(wanted.html);
     }
     if (isStale || placements !== this.placements) {
       const { start, end } = edited.range;
-      this.selection = { start: fieldOffset(wanted, start), end: fieldOffset(wanted, end) };
-      field.setSelection(this.selection.start, this.selection.end);
+      field.setSelection(fieldOffset(wanted, start), fieldOffset(wanted, end));
       this.placements = placements;
       this.switched = [];
     }
@@ -70,7 +81,6 @@ export class FieldMirror {
       if (styles?.includes(style) !== this.switched.includes(style)) field[TOGGLES[style]]();
     }
     this.switched = styles ?? [];
-    // The answer comes after every event that the load has caused.
     if (isStale) this.afterEvents(() => this.settle());
   }
 
@@ -85,7 +95,9 @@ export class FieldMirror {
   onKey(key: string): void {
     holdPullsUntilPause();
     const isLate = Platform.OS === "android" && Date.now() - this.deletedAt < LATE_KEY_MS;
-    if (key === "Backspace" && this.selection.end === 0 && !isLate) this.deleteBackward();
+    if (key !== "Backspace" || this.selection.end > 0 || isLate) return;
+    this.deleteBackward(1);
+    this.show();
   }
 
   onText(text: string): void {
@@ -95,16 +107,28 @@ export class FieldMirror {
     const change = diffText(before, text, caret);
     this.text = text;
     const edited = editedText();
-    if (!edited || text === before) return;
-    if (this.loading) this.replay(change, this.loading);
+    if (!edited || text === before || this.loading === "running") return;
+    if (change.text === "") this.deletedAt = Date.now();
+    if (this.loading) this.replay(change);
     else this.accept(change, caret, edited);
   }
 
+  /** Android may merge two answers that follow each other into the later one. */
+  onAnswer({ requestId, html }: FieldAnswer): void {
+    for (const [id, run] of this.requests) {
+      if (id > requestId) break;
+      this.requests.delete(id);
+      run(html ?? "");
+    }
+  }
+
+  /** Runs once the field has reported all that it did before this call, and nothing after it. */
   private afterEvents(run: (html: string) => void): void {
-    // It is rejected only when the field has gone, and then nothing is left to do.
+    this.requests.set(++this.lastRequest, run);
+    // The promise would settle only after a whole batch of events, so `onAnswer` takes its place.
     this.field()
       ?.getHTML()
-      .then(run, () => {});
+      .catch(() => {});
   }
 
   private settle(): void {
@@ -112,23 +136,16 @@ export class FieldMirror {
     this.show();
   }
 
-  private deleteBackward(): void {
+  private deleteBackward(count: number): void {
     const range = editedText()?.range;
     if (range?.end === 0) joinRows(-1);
-    else if (range) typeText("", { start: Math.min(range.start, range.end - 1), end: range.end });
+    else if (range)
+      typeText("", { ...range, start: Math.max(0, Math.min(range.start, range.end - count)) });
   }
 
-  private replay(
-    { start, end, text }: TextChange,
-    loading: NonNullable<typeof this.loading>,
-  ): void {
-    if (!loading.hasLanded) {
-      loading.hasLanded = readsAs(this.text, loading.text);
-      const isKey = end - start <= 1 && (text === "\n" || !text.includes("\n"));
-      if (loading.hasLanded || this.text === "" || !isKey) return;
-    }
+  private replay({ start, end, text }: TextChange): void {
     this.shown = null;
-    if (start < end) this.deleteBackward();
+    if (start < end) this.deleteBackward(end - start);
     const range = editedText()?.range;
     if (text && range) acceptTyping(text, range);
   }
@@ -138,7 +155,6 @@ export class FieldMirror {
     const before = fieldTextOf(edited.tree, edited.spans);
     const range = itemRange(before, change);
     holdPullsUntilPause();
-    if (text === "") this.deletedAt = Date.now();
     this.shown = null;
     noteSelection(range.start, range.end);
 

@@ -8,7 +8,7 @@ import { revealItem } from "@/core/zoom";
 import { useColor } from "@/hooks/use-color";
 import { useEditing } from "@/stores/editing-store";
 import { isSheetOpen, useSheets } from "@/stores/sheet-store";
-import { FieldMirror } from "./field-mirror";
+import { type FieldAnswer, FieldMirror } from "./field-mirror";
 import { MENTION } from "./field-text";
 import { useSlot } from "./slot-store";
 
@@ -84,8 +84,15 @@ export function NativeEditor({ origin }: NativeEditorProps) {
     return () => shown.remove();
   }, []);
 
+  // The library hands props that it doesn't know to the native view, over its own.
+  const answers = {
+    onRequestHtmlResult: (event: { nativeEvent: FieldAnswer }) =>
+      mirror.onAnswer(event.nativeEvent),
+  };
+
   return (
     <EnrichedTextInput
+      {...answers}
       ref={field}
       accessibilityLabel={t`Item text`}
       style={{
