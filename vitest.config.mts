@@ -4,6 +4,8 @@ const limits = { testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   test: {
+    // Every test's sign-up writes a mail to the outbox, and says so.
+    onConsoleLog: (line) => !line.startsWith("No SMTP_URL is set"),
     projects: [
       {
         test: { name: "client", include: ["packages/{outline,sync}/test/**/*.test.ts"], ...limits },

@@ -23,6 +23,7 @@ Settings are environment variables:
   PUBLIC_URL    The address at which people reach the server
   SMTP_URL      smtp://... or smtps://...; without it, mail is written to the outbox
   MAIL_FROM     The sender of that mail
+  TRUST_PROXY   The addresses of the proxies in front of the server
   LOG_LEVEL     silent, error, warn or info, which logs each request (warn)`;
 
 // The bundle in dist/server/bin lies as deep as this file, so the one path serves both.

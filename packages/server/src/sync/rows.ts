@@ -18,6 +18,7 @@ export interface FieldsOf {
   savedSearch: SavedSearchFields;
 }
 
+/** Stored rows leave these out, so they are part of the database's format. */
 const ITEM_DEFAULTS: Omit<StoredItem, "content" | "parentId" | "sortKey"> = {
   kind: "note",
   done: false,
