@@ -99,7 +99,11 @@ export async function deleteAccount(proof: Proof): Promise<void> {
 
 /** Follows changes made on other devices, and ends left tokens when the network returns. */
 export function keepAccountFresh(): () => void {
-  const refresh = () => void queryClient.prefetchQuery(accountQuery);
+  // An answer that is already on its way may be from before the change.
+  const refresh = () =>
+    void queryClient
+      .cancelQueries(accountQuery)
+      .then(() => queryClient.prefetchQuery(accountQuery));
   let stopFollowing: (() => void) | undefined;
   function follow() {
     stopFollowing?.();
