@@ -11,11 +11,13 @@ interface PageProps extends Partial<Omit<HeaderProps, "onBack">> {
   back?: boolean;
   /** A form's width instead of the full column. */
   narrow?: boolean;
+  /** With no control to take the focus, the page takes it, so that a keyboard can scroll. */
+  textOnly?: boolean;
   children: ReactNode;
 }
 
 /** A scrolling screen of cards or fields, which keeps the focused field above the keyboard. */
-export function Page({ title, back, actions, narrow, children }: PageProps) {
+export function Page({ title, back, actions, narrow, textOnly, children }: PageProps) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -28,6 +30,7 @@ export function Page({ title, back, actions, narrow, children }: PageProps) {
         />
       ) : null}
       <FormScrollView
+        tabIndex={textOnly ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + 32 }}
       >
