@@ -116,7 +116,8 @@ export class ListController {
 
     const distance = y - this.y;
     const scroller = this.scroller.current;
-    if (goal || Math.abs(distance) >= 1) {
+    // On the way to a goal the page may have been shorter for a moment, which moves the view.
+    if (Math.abs(distance) >= 1 || (goal && y > 0)) {
       this.y = y;
       if (goal) scroller?.scrollTo(y);
       else scroller?.shift(y, distance);
