@@ -2,8 +2,8 @@ import { z } from "zod";
 import type { User } from "./wire";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 1024;
-export const MAX_NAME_LENGTH = 100;
+const MAX_PASSWORD_LENGTH = 1024;
+const MAX_NAME_LENGTH = 100;
 export const CODE_LENGTH = 8;
 
 /** Where platform sign-in hands its one-time code back: under the app's scheme or the web app. */
@@ -91,7 +91,7 @@ const grant = { grant: secret, codeVerifier: secret };
 export const platformSignInSchema = z.object({ ...grant, device });
 export const linkSchema = proofSchema.extend(grant);
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   emailVerified: z.boolean(),
@@ -105,7 +105,6 @@ export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const authOptionsSchema = z.object({ providers: z.array(providerSchema) });
-export type AuthOptions = z.infer<typeof authOptionsSchema>;
 
 export const accountSchema = authOptionsSchema.extend({
   user: userSchema,

@@ -34,9 +34,8 @@ export function ContactCard({ account: { user } }: { account: Account }) {
       />
       <CardRow
         icon={Mail}
-        label={t`E-mail`}
+        label={user.emailVerified ? t`E-mail · Verified` : t`E-mail · Not verified`}
         detail={user.email}
-        value={user.emailVerified ? t`Verified` : t`Not verified`}
         onPress={() => navigate("ChangeEmail")}
       />
       {user.emailVerified ? null : (
