@@ -49,12 +49,14 @@ export async function startWorld() {
     }
     await beginEpoch(db, backup.user);
   };
+  const lastStamp = async () =>
+    (await db.selectFrom("users").select("last_stamp").executeTakeFirst()).last_stamp;
   const [empty, start] = [await backUp(), clock.now];
   const reset = () => {
     clock.now = start;
     return restore(empty);
   };
-  return { server, token, http: httpTo(server, token), clock, backUp, restore, reset };
+  return { server, token, http: httpTo(server, token), clock, lastStamp, backUp, restore, reset };
 }
 
 /** Three devices edit one account through every kind of trouble, and must end alike and whole. */
@@ -69,6 +71,7 @@ export async function simulate(world, seed) {
   };
   const devices = [await newDevice(), await newDevice(), await newDevice()];
   const pushes = [];
+  const applied = new Set();
   // A backup and a device's store that are lost together do lose work, so a run has one or the other.
   const hasRestores = seed % 4 === 0;
   const writer = new Writer(random, !hasRestores);
@@ -85,6 +88,7 @@ export async function simulate(world, seed) {
     if (fate === "lost") return reject(new Error("Lost on the way there"));
     if (fate === "busy") return resolve({ status: 503, data: {} });
     const reply = await world.http.request(config);
+    if (config.data && reply.status === 200) applied.add(config);
     if (fate === "unanswered") return reject(new Error("Lost on the way back"));
     resolve(reply);
   }
@@ -122,6 +126,12 @@ export async function simulate(world, seed) {
     await device.restart();
   }
 
+  async function repeat(push) {
+    const before = await world.lastStamp();
+    await world.http.request(push);
+    if (applied.has(push)) expect(await world.lastStamp(), "a repeat does nothing").toBe(before);
+  }
+
   async function erase(device) {
     const marked = random.pick(device.items.filter(({ deleted }) => deleted));
     const body = { ids: [marked?.id] };
@@ -142,7 +152,7 @@ export async function simulate(world, seed) {
       [10, () => sync(device, device.isOffline ? "lost" : "delivered")],
       [3, () => Object.assign(device, { isOffline: !device.isOffline })],
       [1, () => Object.assign(device.storage, { isFull: !device.storage.isFull })],
-      [2, () => pushes.length > 0 && world.http.request(random.pick(pushes.slice(-6)))],
+      [2, () => pushes.length > 0 && repeat(random.pick(pushes.slice(-6)))],
       [4, () => crash(device)],
       [2, () => (hasRestores ? backUpOrRestore() : erase(device))],
     ]);
