@@ -19,6 +19,7 @@ import { offsetOfTap } from "./native/tap-offset";
 
 jest.mock("react-native-enriched-html", () => require("../../../test/support/enriched-field"));
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn(), StringFormat: { HTML: "html" } }));
+jest.mock("@/lib/notifications", () => require("../../../test/support/local-notifications"));
 jest.mock("@/lib/navigation", () => ({
   ...jest.requireActual("@/lib/navigation"),
   navigationRef: { isReady: () => true, getCurrentRoute: () => ({ name: "Outline" }) },

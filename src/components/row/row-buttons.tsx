@@ -43,7 +43,7 @@ export function Bullet({ itemId, text, folded }: FoldProps) {
 
 /** Beside the bullet for a mouse; for a thumb at the row's end, where there is room for it. */
 export function Chevron({ itemId, text, folded }: FoldProps) {
-  const place = hasMouse ? `-ml-6 pl-1.5 ${folded ? "" : ON_HOVER}` : "";
+  const place = hasMouse ? `-ml-6 pl-2.5 ${folded ? "" : ON_HOVER}` : "";
   return (
     <RowButton
       label={folded ? t`Expand ${text}` : t`Collapse ${text}`}
@@ -65,7 +65,7 @@ export function RowMenu({ itemId, text }: ButtonProps) {
   return (
     <RowButton
       label={t`Details of ${text}`}
-      className={`gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
+      className={`flex-col gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
       width={32}
       height={ROW_HEIGHT}
       onPress={() => openSheet({ name: "details", itemId })}

@@ -6,7 +6,7 @@ export const BULLET_WIDTH = hasMouse ? 28 : 44;
 export const CHEVRON_WIDTH = hasMouse ? 24 : 44;
 
 const GUTTER = hasMouse ? 28 : 4;
-const INDENT_STEP = hasMouse ? 28 : 22;
+const INDENT_STEP = hasMouse ? 32 : 22;
 /** What the deepest row keeps for its bullet, its text and its buttons. */
 const LEAST_ROW_WIDTH = hasMouse ? 340 : 270;
 

@@ -45,7 +45,7 @@ export function runClasses({ bold, italic, strike, code, href }: TextRun): strin
     bold && "font-bold",
     italic && "italic",
     strike ? "line-through" : href && "underline",
-    code && "rounded-sm bg-muted font-mono web:text-[0.9em]",
+    code && "rounded-sm bg-muted font-mono web:text-[0.9em]/none",
     href && "text-accent",
   ]
     .filter(Boolean)
