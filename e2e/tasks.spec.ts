@@ -127,7 +127,8 @@ test("acceptance check 6: a weekly task due on a past Monday moves to the next M
   await pickDay(sheet, "Due date", "3");
   await sheet.getByRole("radio", { name: "Fixed schedule" }).click();
   await sheet.getByRole("radio", { name: "Weeks" }).click();
-  await sheet.getByRole("checkbox", { name: "Monday" }).click();
+  await sheet.getByRole("checkbox", { name: "Monday" }).press("Space");
+  await expect(sheet.getByRole("checkbox", { name: "Monday" })).toBeChecked();
   await page.keyboard.press("Escape");
 
   await page.getByText("Take out bins", { exact: true }).click();
