@@ -12,8 +12,8 @@ const SCREENS = {
   "/settings": "Keyboard shortcuts",
   "/settings/shortcuts": "Zoom in",
   "/settings/supporter": "Restore purchase",
-  "/account": "Member since",
-  "/account/recently-deleted": "Recently deleted",
+  "/settings/account": "Member since",
+  "/settings/account/recently-deleted": "Recently deleted",
   "/sign-out": "Sign out",
   "/delete-account": "Delete account",
 };
