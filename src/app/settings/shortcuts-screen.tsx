@@ -24,7 +24,7 @@ function spell({ key, mod, shift, alt }: Shortcut): string {
 export function ShortcutsScreen() {
   const { t } = useLingui();
   return (
-    <Page title={t`Keyboard shortcuts`} back>
+    <Page title={t`Keyboard shortcuts`} back textOnly>
       <Card
         note={t`A shortcut acts on the item that you are editing, or else on the one that you have zoomed into.`}
       >

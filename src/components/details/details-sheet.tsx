@@ -9,7 +9,7 @@ import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 import type { SheetProps } from "@/stores/sheet-store";
 import { BacklinkList } from "./backlink-list";
-import { ItemActions } from "./item-actions";
+import { MainActions, OtherActions } from "./item-actions";
 import { TagsEditor } from "./tags-editor";
 
 export function DetailsSheet({ itemId, onClose }: SheetProps<"details">) {
@@ -34,10 +34,11 @@ export function DetailsSheet({ itemId, onClose }: SheetProps<"details">) {
         ]}
         onChange={(kind) => perform((context) => setKind(context, itemId, kind))}
       />
+      <MainActions itemId={itemId} onChoose={onClose} />
       <DatesSection itemId={itemId} />
       <TagsEditor item={item} />
       <BacklinkList itemId={itemId} />
-      <ItemActions itemId={itemId} onChoose={onClose} />
+      <OtherActions itemId={itemId} onChoose={onClose} />
     </Sheet>
   );
 }

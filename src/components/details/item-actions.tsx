@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
+import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import type { Command } from "@/core/commands/command";
@@ -11,6 +12,9 @@ interface ItemActionsProps {
   /** Called before a command runs, so that the command may open a sheet of its own. */
   onChoose(): void;
 }
+
+/** These stand at the top of the sheet, where they need no scrolling. */
+const MAIN = ["move", "delete"];
 
 function ActionRow({ command, itemId, onChoose }: ItemActionsProps & { command: Command }) {
   const { t } = useLingui();
@@ -30,16 +34,31 @@ function ActionRow({ command, itemId, onChoose }: ItemActionsProps & { command: 
   );
 }
 
-/** The item's menu, with Delete set apart at the end. */
-export function ItemActions(props: ItemActionsProps) {
-  const rows = (isDelete: boolean) =>
-    commandsAt("menu")
-      .filter(({ id }) => (id === "delete") === isDelete)
-      .map((command) => <ActionRow key={command.id} command={command} {...props} />);
+export function MainActions(props: ItemActionsProps) {
   return (
-    <>
-      <Card>{rows(false)}</Card>
-      <Card>{rows(true)}</Card>
-    </>
+    <View className="flex-row gap-3">
+      {commandsAt("menu")
+        .filter(({ id }) => MAIN.includes(id))
+        .map((command) => (
+          <View key={command.id} className="flex-1">
+            <Card>
+              <ActionRow command={command} {...props} />
+            </Card>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+/** The rest of the item's menu. */
+export function OtherActions(props: ItemActionsProps) {
+  return (
+    <Card>
+      {commandsAt("menu")
+        .filter(({ id }) => !MAIN.includes(id))
+        .map((command) => (
+          <ActionRow key={command.id} command={command} {...props} />
+        ))}
+    </Card>
   );
 }

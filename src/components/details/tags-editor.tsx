@@ -39,7 +39,7 @@ export function TagsEditor({ item }: TagsEditorProps) {
 
   return (
     <View className="gap-2">
-      <Text role="heading" aria-level={2} variant="section" tone="muted" className="px-1">
+      <Text role="heading" aria-level={2} variant="small" className="font-medium">
         {t`Tags`}
       </Text>
       {item.tagIds.length > 0 ? (

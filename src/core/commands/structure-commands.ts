@@ -4,7 +4,6 @@ import {
   moveAmongSiblings,
   outdent,
   setBranchCollapsed,
-  setCollapsed,
 } from "@nested-list-notes/outline/commands/structure";
 import type { Edit, EditContext } from "@nested-list-notes/outline/edit";
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
@@ -94,14 +93,6 @@ export const structureCommands: Command[] = [
     shortcut: { key: "k", mod: true },
     places: ["menu"],
     ...opening("move"),
-  },
-  {
-    id: "toggle-collapsed",
-    label: msg`Collapse or expand`,
-    icon: ChevronsDownUp,
-    ...onItem((id) =>
-      perform((context) => setCollapsed(context, id, !context.tree.get(id)?.collapsed)),
-    ),
   },
   {
     id: "details",
