@@ -1,6 +1,6 @@
 import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
 
-const PATH = "/account/recently-deleted";
+const PATH = "/settings/account/recently-deleted";
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("a branch is restored in place, also when its ancestor was deleted since", async ({

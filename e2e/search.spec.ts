@@ -72,6 +72,8 @@ test("results come as you type, a tap zooms, and Back returns to them", async ({
   await expect(button(page, "Zoom into Paris")).toBeVisible();
   await page.keyboard.press("Control+f");
   await expect(page.getByRole("searchbox")).toBeFocused();
+  // The field selects its text one task after it takes the focus.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type("CAFE");
   await expect(results(page)).toHaveText([/Flore.*Paris.*Eat/, /Cafeteria/]);
   await expect(page.getByTestId("match")).toHaveText(["Café", "Cafe"]);

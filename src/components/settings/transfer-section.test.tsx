@@ -7,10 +7,14 @@ import { renderInApp } from "../../../test/support/render";
 import { TransferSection } from "./transfer-section";
 
 jest.mock("@/lib/files");
-// Jest would take the decoder's build for Node. This is the one that Metro gives a phone.
-jest.mock("@exodus/bytes/utf16.js", () =>
-  require("../../../node_modules/@exodus/bytes/utf16.native.js"),
-);
+// Where there is a Buffer, as there is not on a phone, the decoder takes Expo's TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-browser.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual("@exodus/bytes/encoding-browser.js");
+  globalThis.Buffer = Buffer;
+  return decoder;
+});
 
 function offer(bytes, size = bytes.length) {
   const file = { size, read: jest.fn(async () => Uint8Array.from(bytes)), release: jest.fn() };
