@@ -17,6 +17,8 @@ import { ResultRow } from "./result-row";
 /** The list does work for each entry that it is given, so it gets more only as it is scrolled. */
 const FIRST_WINDOW = 100;
 const FREE_SCROLLING = { disabled: true };
+/** Each key redraws every mounted row, so few are kept beyond the edge. */
+const DRAW_DISTANCE = 100;
 
 interface SearchResultsProps {
   onSave(): void;
@@ -73,6 +75,7 @@ export function SearchResults({ onSave }: SearchResultsProps) {
         ListEmptyComponent={empty}
         onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
         onEndReachedThreshold={2}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={FREE_SCROLLING}
         keyboardShouldPersistTaps="handled"
       />
