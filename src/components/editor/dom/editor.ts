@@ -95,10 +95,12 @@ function show(): void {
     return;
   }
   const itemId = text.item.id;
+  // React is about to take the old row's slot away, still before the next key, and calls again.
+  if (slot && slot.dataset.slot !== itemId) return;
   const { placements } = useEditing.getState();
   const hadFocus = hasFocus();
   const wasPlaced = placements !== shown?.placements;
-  const moved = moveInto(slot?.dataset.slot === itemId ? slot : shelf);
+  const moved = moveInto(slot ?? shelf);
   // Touching the nodes or the selection would end the word that is being composed.
   isComposing &&= !moved && shown?.itemId === itemId && textIn(element) === flatText(text.spans);
   const redrawn = !isComposing && drawText(element, text);
@@ -127,7 +129,8 @@ export function housesEditor(home: HTMLElement | null): () => void {
     if (slot !== home) return;
     readSelection();
     slot = null;
-    show();
+    // The next row usually takes the element in this same commit, which saves a move and a layout.
+    queueMicrotask(show);
   };
 }
 
