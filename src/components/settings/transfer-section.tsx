@@ -101,10 +101,11 @@ export function TransferSection() {
       label={t`Your outline`}
       note={t`Export makes one zip with JSON, Markdown and OPML. Import takes that zip, its JSON, or OPML from another outliner.`}
     >
-      <CardRow icon={Upload} label={t`Export`} disabled={isBusy} onPress={startExport} />
-      <CardRow icon={Download} label={t`Import`} disabled={isBusy} onPress={startImport} />
+      {/* Above the rows, which may be the last thing on screen. */}
       {progress ? <Progress {...progress} /> : null}
       {failure ? <Failure {...failure} /> : null}
+      <CardRow icon={Upload} label={t`Export`} disabled={isBusy} onPress={startExport} />
+      <CardRow icon={Download} label={t`Import`} disabled={isBusy} onPress={startImport} />
     </Card>
   );
 }
