@@ -27,7 +27,7 @@ export function PageTitle({ zoomId }: PageTitleProps) {
   return (
     <View
       onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.height)}
-      className="gap-2 px-4 pt-1 pb-2"
+      className="gap-2 px-4 pt-1 pb-2 web:[&_h1]:rounded-md web:[&_h1]:outline-offset-2"
     >
       <View className="flex-row items-start">
         {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
