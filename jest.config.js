@@ -14,6 +14,7 @@ const projects = ["ios", "android"].map((platform) => {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      "\\.po$": "<rootDir>/test/support/catalogue.js",
       "^@/(.*)$": "<rootDir>/src/$1",
       // The source, as Metro takes it: the worklets of its CommonJS build capture whole modules.
       "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",

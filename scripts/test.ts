@@ -1,5 +1,8 @@
 import { spawnSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 import { chromiumPath } from "../e2e/support/chromium";
+
+const CATALOGUE = "src/locales/en/messages.po";
 
 function run(command: string): void {
   console.log(`\n> ${command}`);
@@ -7,7 +10,17 @@ function run(command: string): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** A production build shows a message's id where the catalogue lacks its text. */
+function checkCatalogue(): void {
+  const before = readFileSync(CATALOGUE, "utf8");
+  run("lingui extract --clean");
+  if (readFileSync(CATALOGUE, "utf8") === before) return;
+  console.error(`\n${CATALOGUE} was stale, and has been brought up to date. Commit it.`);
+  process.exit(1);
+}
+
 run("biome ci --error-on-warnings .");
+checkCatalogue();
 run("tsc -p .");
 run("tsc -p packages");
 run("vitest run");

@@ -1,9 +1,7 @@
 import "./plural-rules";
 import { i18n } from "@lingui/core";
-import { compileMessage } from "@lingui/message-utils/compileMessage";
+import { messages } from "@/locales/en/messages.po";
 
-// English is the source language, so its messages come with the code and need no catalogue.
 export function activateLanguage(): void {
-  i18n.setMessagesCompiler(compileMessage);
-  i18n.loadAndActivate({ locale: "en", messages: {} });
+  i18n.loadAndActivate({ locale: "en", messages });
 }
