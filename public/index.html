@@ -12,7 +12,27 @@
       document.documentElement.dataset.theme = JSON.parse(localStorage.getItem("theme")) ?? "system";
     </script>
     <style>
+      /* Tailwind's own reset styles ::before and ::after, which every row's every element pays for. */
+      @layer base {
+        * {
+          box-sizing: border-box;
+          margin: 0;
+          padding: 0;
+          border: 0 solid;
+        }
+        h1,
+        a,
+        button,
+        input {
+          font: inherit;
+          color: inherit;
+          text-decoration: inherit;
+          background: none;
+        }
+      }
       html {
+        tab-size: 4;
+        -webkit-text-size-adjust: 100%;
         color-scheme: light dark;
         background: var(--background);
         -webkit-tap-highlight-color: transparent;

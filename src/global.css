@@ -1,5 +1,4 @@
 @import "tailwindcss/theme.css" layer(theme);
-@import "tailwindcss/preflight.css" layer(base);
 /* Outside any layer, or react-native-web's own resets would win. */
 @import "tailwindcss/utilities.css" source(".");
 @import "nativewind/theme";

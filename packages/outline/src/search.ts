@@ -88,6 +88,9 @@ function testsFor(tree: Tree, criteria: SearchCriteria, now: number): Test[] {
   return tests;
 }
 
+/** Each tree's last search that ran to the end. One more letter can only thin out its results. */
+const lastSearches = new WeakMap<Tree, { scope: string; query: string; found: Item[] }>();
+
 /** The live items that meet every criterion, in reading order. With none set, that is all of them. */
 export function searchItems(
   tree: Tree,
@@ -96,15 +99,26 @@ export function searchItems(
 ): Item[] {
   if (withinId !== null && !tree.isLive(withinId)) return [];
   const tests = testsFor(tree, { ...NO_CRITERIA, ...criteria }, now);
-  const excluded = excludeBranchId && tree.node(excludeBranchId);
   const found: Item[] = [];
-  walk(tree.childrenOf(withinId), (node) => {
-    if (found.length >= limit) return "stop";
-    if (node === excluded) return "skip";
-    for (let index = 0; index < tests.length; index++) {
-      if (!(tests[index] as Test)(node.item)) return;
-    }
-    found.push(node.item);
-  });
+  const consider = (item: Item) => {
+    for (let index = 0; index < tests.length; index++) if (!(tests[index] as Test)(item)) return;
+    if (found.length < limit) found.push(item);
+  };
+
+  const { query: typed = "", ...filters } = criteria;
+  const query = fold(typed);
+  const time = (filters.overdue || filters.startReached) && now;
+  const scope = JSON.stringify([tree.version, filters, time, withinId, excludeBranchId]);
+  const last = lastSearches.get(tree);
+  if (last?.scope === scope && query.startsWith(last.query)) last.found.forEach(consider);
+  else {
+    const excluded = excludeBranchId && tree.node(excludeBranchId);
+    walk(tree.childrenOf(withinId), (node) => {
+      if (found.length >= limit) return "stop";
+      if (node === excluded) return "skip";
+      consider(node.item);
+    });
+  }
+  if (found.length < limit) lastSearches.set(tree, { scope, query, found: [...found] });
   return found;
 }

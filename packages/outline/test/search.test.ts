@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { moveSearch, searchName } from "../src/commands/saved-searches";
 import { countErased, deletedBranches } from "../src/deleted-branches";
@@ -145,4 +146,30 @@ test("deleted branches are listed if they hold text, and erasing counts the ones
   expect(countErased(tree, ["outer"])).toBe(3);
   expect(countErased(tree, ["inner", "outer"])).toBe(3);
   expect(countErased(tree, ["inner"])).toBe(1);
+});
+
+test("typing key by key, with edits in between, finds what a fresh search finds", () => {
+  const text = fc.string({
+    unit: fc.constantFrom("a", "b", "É", "ß", "s", " ", '"'),
+    maxLength: 6,
+  });
+  const property = fc.property(
+    fc.array(text),
+    text,
+    text,
+    fc.nat(6),
+    (texts, query, added, limit) => {
+      const { tree } = outlineOf([]);
+      tree.put(texts.map((content, index) => makeItem(`${index}`, { content })));
+      for (let length = 1; length <= query.length; length++) {
+        if (length === 3) tree.put([makeItem("added", { content: added })]);
+        const fresh = outlineOf([]).tree;
+        fresh.put([...tree.all()].map(({ item }) => item));
+        const search = (within) =>
+          searchItems(within, { query: query.slice(0, length) }, { now: NOW, limit });
+        expect(search(tree)).toEqual(search(fresh));
+      }
+    },
+  );
+  fc.assert(property, { seed: 3, numRuns: 300 });
 });

@@ -8,8 +8,9 @@ import { openSheet } from "@/stores/sheet-store";
 import { RowButton, Shape } from "./controls";
 import { BULLET_WIDTH, CHEVRON_WIDTH, ROW_HEIGHT } from "./row-metrics";
 
+/** For a button's picture. Left out rather than transparent, so that the browser lays out less. */
 const ON_HOVER = hasMouse
-  ? "opacity-0 web:group-hover/row:opacity-100 web:group-focus-within/row:opacity-100"
+  ? "web:hidden web:group-hover/row:flex web:group-focus-within/row:flex"
   : "";
 
 interface ButtonProps {
@@ -43,7 +44,7 @@ export function Bullet({ itemId, text, folded }: FoldProps) {
 
 /** Beside the bullet for a mouse; for a thumb at the row's end, where there is room for it. */
 export function Chevron({ itemId, text, folded }: FoldProps) {
-  const place = hasMouse ? `-ml-6 pl-2.5 ${folded ? "" : ON_HOVER}` : "";
+  const place = hasMouse ? "-ml-6 pl-2.5" : "";
   return (
     <RowButton
       label={folded ? t`Expand ${text}` : t`Collapse ${text}`}
@@ -53,19 +54,19 @@ export function Chevron({ itemId, text, folded }: FoldProps) {
       onPress={() => perform((context) => setCollapsed(context, itemId, !folded))}
     >
       <Shape
-        className={`h-[7px] w-[7px] border-muted-foreground border-r-[1.5px] border-b-[1.5px] ${folded ? "mr-0.5 -rotate-45" : "mb-1 rotate-45"}`}
+        className={`h-[7px] w-[7px] border-muted-foreground border-r-[1.5px] border-b-[1.5px] ${folded ? "mr-0.5 -rotate-45" : `mb-1 rotate-45 ${ON_HOVER}`}`}
       />
     </RowButton>
   );
 }
 
-const DOT = "h-[2.5px] w-[2.5px] rounded-full bg-outline";
+const DOT = `h-[2.5px] w-[2.5px] rounded-full bg-outline ${ON_HOVER}`;
 
 export function RowMenu({ itemId, text }: ButtonProps) {
   return (
     <RowButton
       label={t`Details of ${text}`}
-      className={`flex-col gap-0.5 rounded-lg hover:bg-muted active:bg-muted ${ON_HOVER}`}
+      className="flex-col gap-0.5 rounded-lg hover:bg-muted active:bg-muted"
       width={32}
       height={ROW_HEIGHT}
       onPress={() => openSheet({ name: "details", itemId })}
