@@ -22,7 +22,7 @@ export class MemoryStorage implements Storage {
   }
 }
 
-export const NO_NETWORK: Http = { request: () => Promise.reject(new Error("No network")) };
+const NO_NETWORK: Http = { request: () => Promise.reject(new Error("No network")) };
 
 /** A real replica that, unless told otherwise, stores in memory and reaches no server. */
 export function openTestReplica(options: Partial<ReplicaOptions> = {}): Promise<Replica> {

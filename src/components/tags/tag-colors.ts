@@ -1,5 +1,5 @@
 /** Spelled out, because Tailwind only builds the classes that it finds in the source. */
-export const TAG_COLORS = {
+const TAG_COLORS = {
   amber: { ground: "bg-tag-amber-soft", text: "text-tag-amber" },
   green: { ground: "bg-tag-green-soft", text: "text-tag-green" },
   blue: { ground: "bg-tag-blue-soft", text: "text-tag-blue" },

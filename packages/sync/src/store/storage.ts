@@ -7,14 +7,14 @@ export interface Storage {
 }
 
 /** At three bytes a character this keeps a value under 1 MB, which Android can read back. */
-export const VALUE_CHARS = 300_000;
+const VALUE_CHARS = 300_000;
 /** SQLite takes at most 999 parameters in a statement. */
 const KEYS_PER_CALL = 800;
 
 /** A value is missing or unreadable, as opposed to the storage itself failing. */
 export class DamagedStoreError extends Error {}
 
-export function* slices<T>(list: readonly T[], size: number): Generator<T[]> {
+function* slices<T>(list: readonly T[], size: number): Generator<T[]> {
   for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
 }
 
