@@ -13,8 +13,8 @@ const projects = ["ios", "android"].map((platform) => {
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
     ],
     moduleNameMapper: {
-      ...preset.moduleNameMapper,
       "\\.po$": "<rootDir>/test/support/catalogue.js",
+      ...preset.moduleNameMapper,
       "^@/(.*)$": "<rootDir>/src/$1",
       // The source, as Metro takes it: the worklets of its CommonJS build capture whole modules.
       "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
