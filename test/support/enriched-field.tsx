@@ -25,13 +25,15 @@ class Field {
   mounts = 0;
   requests = 0;
   isFocused = false;
+  /** Android runs the commands of a frame before it puts that frame's new views on screen. */
+  isAttached = true;
   calls = [];
   props = null;
   private events = [];
   private commands = [];
 
   handle = {
-    focus: () => this.later("focus", () => (this.isFocused = true)),
+    focus: () => this.later("focus", () => this.focus()),
     blur: () =>
       this.later("blur", () => {
         this.isFocused = false;
@@ -69,7 +71,7 @@ class Field {
   }
 
   emit(name, nativeEvent) {
-    this.events.push(() => this.props[name]({ nativeEvent }));
+    this.events.push(() => this.props[name]?.({ nativeEvent }));
   }
 
   /** As one batch, with no microtask in between. */
@@ -79,15 +81,26 @@ class Field {
 
   runCommands() {
     for (const run of this.commands.splice(0)) run();
+    if (this.isAttached) return;
+    this.isAttached = true;
+    // The library's `onAttachedToWindow` sets the text again, which moves the caret.
+    this.select(0);
+    if (this.props.autoFocus) this.focus();
   }
 
   get isIdle() {
-    return this.events.length + this.commands.length === 0;
+    return this.isAttached && this.events.length + this.commands.length === 0;
   }
 
   later(name, run) {
     this.calls.push(name);
     this.commands.push(run);
+  }
+
+  private focus() {
+    if (!this.isAttached || this.isFocused) return;
+    this.isFocused = true;
+    this.emit("onFocus", {});
   }
 
   private change(text, caret) {
@@ -108,6 +121,7 @@ export function EnrichedTextInput({ ref, ...props }) {
   });
   useLayoutEffect(() => {
     Object.assign(field, { text: "", start: 0, end: 0, requests: 0, mounts: field.mounts + 1 });
+    Object.assign(field, { isFocused: false, isAttached: Platform.OS === "ios" });
   }, []);
   return <View accessible aria-label={props.accessibilityLabel} />;
 }

@@ -87,6 +87,15 @@ afterEach(async () => {
   jest.clearAllTimers();
 });
 
+test("the editor opens with the keyboard and the caret in place, and Done puts the keyboard away", async () => {
+  await edit("abc");
+  expect(field).toMatchObject({ text: "abc", start: 3, isFocused: true });
+  await type("d");
+  expect(contents()).toEqual(["abcd"]);
+  await tap("Done editing");
+  expect(field.isFocused).toBe(false);
+});
+
 test("typing redraws only its row and never reloads the field", async () => {
   await edit("other", "");
   await type("a < b &  c #tag");

@@ -46,6 +46,11 @@ export class FieldMirror {
   private shown: { itemId: string; html: string } | null = null;
   /** A load is "asked" until the field begins it, and "running" while it reports the new text. */
   private loading: "asked" | "running" | null = null;
+  /**
+   * Android runs a new view's commands before it is on screen, and arriving there resets its caret.
+   * So the field is left alone until its first focus.
+   */
+  private isReady = Platform.OS !== "android";
   /** What waits for an answer from the field, by the number that the library gives each request. */
   private readonly requests = new Map<number, (html: string) => void>();
   private lastRequest = 0;
@@ -58,7 +63,7 @@ export class FieldMirror {
   show(): void {
     const edited = editedText();
     const field = this.field();
-    if (!edited || !field || this.loading) return;
+    if (!edited || !field || !this.isReady || this.loading) return;
     const { placements, switched } = useEditing.getState();
     const wanted = fieldTextOf(edited.tree, edited.spans);
     const isStale = this.shown?.itemId !== edited.item.id || this.shown.html !== wanted.html;
@@ -84,10 +89,15 @@ export class FieldMirror {
     if (isStale) this.afterEvents(() => this.settle());
   }
 
+  onFocus(): void {
+    this.isReady = true;
+    this.show();
+  }
+
   onSelection(selection: TextRange): void {
     this.selection = selection;
     const edited = editedText();
-    if (!edited || this.loading) return;
+    if (!edited || !this.isReady || this.loading) return;
     const { start, end } = itemRange(fieldTextOf(edited.tree, edited.spans), selection);
     noteSelection(start, end);
   }

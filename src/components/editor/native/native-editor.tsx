@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { type RefObject, useEffect, useLayoutEffect, useRef, useState } from "react";
-import { Keyboard, type LayoutRectangle, type View } from "react-native";
+import { Keyboard, type LayoutRectangle, Platform, type View } from "react-native";
 import { EnrichedTextInput, type EnrichedTextInputInstance } from "react-native-enriched-html";
 import { stopEditing } from "@/core/editing";
 import { followEditing } from "@/core/follow-editing";
@@ -78,6 +78,8 @@ export function NativeEditor({ origin }: NativeEditorProps) {
     if (isCovered) field.current?.blur();
     else field.current?.focus();
   }, [isCovered]);
+  // Android keeps the keyboard up for a field that is removed while it has the focus.
+  useLayoutEffect(() => () => void (isSheetOpen() || field.current?.blur()), []);
   useEffect(revealEditedRow, [itemId, height]);
   useEffect(() => {
     const shown = Keyboard.addListener("keyboardDidShow", revealEditedRow);
@@ -111,6 +113,8 @@ export function NativeEditor({ origin }: NativeEditorProps) {
         code: { color, backgroundColor: muted },
         mention: { color: accent, backgroundColor: accentSoft, textDecorationLine: "none" },
       }}
+      // On Android, `focus()` reaches a new field too early to bring up the keyboard.
+      autoFocus={Platform.OS === "android" && !isCovered}
       cursorColor={accent}
       scrollEnabled={false}
       linkRegex={null}
@@ -124,6 +128,7 @@ export function NativeEditor({ origin }: NativeEditorProps) {
       }}
       onChangeSelection={({ nativeEvent: { start, end } }) => mirror.onSelection({ start, end })}
       onKeyPress={({ nativeEvent }) => mirror.onKey(nativeEvent.key)}
+      onFocus={() => mirror.onFocus()}
       onBlur={() => isSheetOpen() || stopEditing()}
     />
   );
