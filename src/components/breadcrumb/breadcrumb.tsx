@@ -94,8 +94,9 @@ function Crumb({ id, label, minWidth, current }: CrumbProps) {
       role="button"
       aria-current={current ? "page" : undefined}
       onPress={() => zoomTo(id)}
-      style={{ minWidth }}
-      className={`${PRESSABLE} max-w-56 px-1 ${id === null ? "" : "shrink"} ${takesDrop ? "bg-accent-soft" : ""}`}
+      // Long labels give up their room first, so that short ones stay whole.
+      style={{ minWidth, flexShrink: id === null ? 0 : Math.min(label.length + 1, 30) ** 3 }}
+      className={`${PRESSABLE} max-w-56 px-1 ${takesDrop ? "bg-accent-soft" : ""}`}
     >
       <Text
         numberOfLines={1}

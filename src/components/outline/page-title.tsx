@@ -33,7 +33,7 @@ export function PageTitle({ zoomId }: PageTitleProps) {
         {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
         <View className="min-w-0 flex-1">
           <EditableText itemId={item.id} variant="title" />
-          <RowNotes item={item} />
+          <RowNotes item={item} withoutBacklinks />
         </View>
       </View>
       <BacklinkList itemId={item.id} />

@@ -8,9 +8,15 @@ import { useTree } from "@/hooks/use-tree";
 import { openSheet } from "@/stores/sheet-store";
 import { RowButton } from "./controls";
 
+interface RowNotesProps {
+  item: Item;
+  /** For where the backlinks themselves are listed. */
+  withoutBacklinks?: boolean;
+}
+
 /** The line under an item's text. Most items have none. */
-export function RowNotes({ item }: { item: Item }) {
-  const backlinks = useTree((tree) => tree.backlinks(item.id).length);
+export function RowNotes({ item, withoutBacklinks }: RowNotesProps) {
+  const backlinks = useTree((tree) => (withoutBacklinks ? 0 : tree.backlinks(item.id).length));
   if (!hasDates(item) && !item.conflictCopy && backlinks === 0) return null;
 
   return (
