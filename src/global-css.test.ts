@@ -1,16 +1,8 @@
-import { execFileSync } from "node:child_process";
 import { act, renderHook } from "@testing-library/react-native";
 import { colorScheme } from "react-native-css";
-import { StyleCollection } from "react-native-css/native";
 import { hex as contrast } from "wcag-contrast";
 import { useColor } from "@/hooks/use-color";
-
-const COMPILE = `
-  const from = "src/global.css";
-  require("postcss")([require("@tailwindcss/postcss")({ optimize: true })])
-    .process(require("node:fs").readFileSync(from), { from })
-    .then(({ css }) => console.log(JSON.stringify(require("react-native-css/compiler").compile(css).stylesheet())));
-`;
+import { loadStyleSheet } from "../test/support/phone-styles";
 
 const GROUNDS = ["background", "card", "muted"];
 const TAGS = ["amber", "green", "blue", "violet", "rose", "slate"];
@@ -33,10 +25,7 @@ function colorOf(token) {
   return renderHook(() => useColor(token)).result.current;
 }
 
-// Tailwind needs Node's own module loader, so the sheet is compiled in a process of its own.
-beforeAll(() =>
-  StyleCollection.inject(JSON.parse(execFileSync("node", ["-e", COMPILE]).toString())),
-);
+beforeAll(loadStyleSheet);
 
 test("a colour follows the theme on a phone", () => {
   act(() => colorScheme.set("light"));

@@ -1,3 +1,4 @@
+import { startTransition } from "react";
 import Toast from "react-native-toast-message";
 
 export interface ToastMessage {
@@ -8,7 +9,9 @@ export interface ToastMessage {
 }
 
 export function showToast(message: ToastMessage): void {
-  Toast.show({ type: "line", props: message, visibilityTime: (message.seconds ?? 5) * 1000 });
+  const visibilityTime = (message.seconds ?? 5) * 1000;
+  // The edit that it tells of is painted first.
+  startTransition(() => Toast.show({ type: "line", props: message, visibilityTime }));
 }
 
 export function hideToast(): void {

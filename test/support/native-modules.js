@@ -8,7 +8,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => require("node:crypto").getRandomValues(bytes),
+}));
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -5,18 +5,12 @@ import { EditableText } from "@/components/editor/editable-text";
 import { useItem, useTree } from "@/hooks/use-tree";
 import { hasMouse } from "@/lib/pointer";
 import { RowFrame, Shape } from "./controls";
+import { Guides } from "./guides";
 import { Bullet, Chevron, RowMenu } from "./row-buttons";
-import { BULLET_WIDTH, indentOf } from "./row-metrics";
+import { indentOf } from "./row-metrics";
 import { RowNotes } from "./row-notes";
 import { TaskCheckbox } from "./task-checkbox";
 import { useRowLabel } from "./use-row-label";
-
-/** A line down from the bullet of each ancestor. */
-function Guides({ count }: { count: number }) {
-  return Array.from({ length: count }, (_, level) => indentOf(level) + BULLET_WIDTH / 2).map(
-    (left) => <Shape key={left} className="absolute inset-y-0 w-px bg-border" left={left - 0.5} />,
-  );
-}
 
 /** Says how deep a row is once the screen has no room to indent it further. */
 function LevelNumber({ level }: { level: number }) {

@@ -33,6 +33,9 @@ export async function openSqlite(file: string): Promise<Store> {
     database.pragma("synchronous = full");
     database.pragma("foreign_keys = on");
     database.pragma("secure_delete = on");
+    // A large push touches thousands of pages: hold them, and copy them out of the log less often.
+    database.pragma("cache_size = -65536");
+    database.pragma("wal_autocheckpoint = 16000");
     await migrate(db, sql`begin immediate`);
     database.pragma("journal_mode = wal");
   } catch (error) {
