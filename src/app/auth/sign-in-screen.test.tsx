@@ -23,10 +23,9 @@ jest.mock("expo-linking", () => ({
   createURL: (path) => `nestedlistnotes://${path}`,
 }));
 jest.mock("expo-crypto", () => {
-  const { createHash, getRandomValues, randomUUID } = require("node:crypto");
+  const { createHash, getRandomValues } = require("node:crypto");
   return {
     getRandomValues,
-    randomUUID,
     CryptoDigestAlgorithm: {},
     CryptoEncoding: {},
     digestStringAsync: async (_kind, text) => createHash("sha256").update(text).digest("base64"),
