@@ -14,6 +14,7 @@ import {
   leastWidth,
   MAX_FONT_SCALE,
   MORE_WIDTH,
+  readinessToShrink,
   SEPARATOR_WIDTH,
 } from "./fit-crumbs";
 
@@ -94,8 +95,7 @@ function Crumb({ id, label, minWidth, current }: CrumbProps) {
       role="button"
       aria-current={current ? "page" : undefined}
       onPress={() => zoomTo(id)}
-      // Long labels give up their room first, so that short ones stay whole.
-      style={{ minWidth, flexShrink: id === null ? 0 : Math.min(label.length + 1, 30) ** 3 }}
+      style={{ minWidth, flexShrink: id === null ? 0 : readinessToShrink(label) }}
       className={`${PRESSABLE} max-w-56 px-1 ${takesDrop ? "bg-accent-soft" : ""}`}
     >
       <Text

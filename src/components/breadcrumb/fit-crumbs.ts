@@ -30,3 +30,8 @@ export function countFitting(widths: readonly number[], depth: number, room: num
   }
   return fitting;
 }
+
+/** A `flexShrink` by which long labels give up all that they can before a short one loses a letter. */
+export function readinessToShrink(label: string): number {
+  return label.length > 2 * FEWEST_CHARACTERS ? 10_000 : 1;
+}
