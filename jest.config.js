@@ -9,7 +9,7 @@ const projects = ["ios", "android"].map((platform) => {
     transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     // Most of these libraries ship only ES modules or untranspiled source.
     transformIgnorePatterns: [
-      "/node_modules/(?!.*(react-native|expo|react-navigation|rn-primitives|@gorhom|@shopify|@exodus|@lingui|nativewind|fractional-indexing|standard-navigation))",
+      "/node_modules/(?!.*(react-native|expo|react-navigation|rn-primitives|@gorhom|@shopify|@exodus|uuid|@lingui|nativewind|fractional-indexing|standard-navigation))",
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
     ],
     moduleNameMapper: {
