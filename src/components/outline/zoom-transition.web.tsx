@@ -27,7 +27,9 @@ export function ZoomTransition({ arrival, children }: ZoomTransitionProps) {
         return;
       const heir = arrival.markId ? `[data-item-id="${arrival.markId}"]` : "h1";
       focused.blur();
-      element.querySelector<HTMLElement>(heir)?.focus({ preventScroll: true });
+      // A ring would make the title look like a field after each tap that follows typing.
+      const focusVisible = arrival.markId ? undefined : false;
+      element.querySelector<HTMLElement>(heir)?.focus({ preventScroll: true, focusVisible });
     });
     return () => clearTimeout(timer);
   }, [arrival]);
