@@ -102,3 +102,24 @@ test("rows deeper than the screen is wide keep a readable width, and show their 
   const text = await deepest.locator("[dir=auto]", { hasText: "level-12" }).boundingBox();
   expect(text.width).toBeGreaterThan(150);
 });
+
+test("zooming out to the first row of a page that was left scrolled shows that row", async ({
+  account,
+  openDevice,
+}) => {
+  const ids = await account.seed(Array.from({ length: 100 }, (_, n) => `Line ${n}`));
+  const page = await openDevice();
+  const first = page.getByRole("treeitem", { name: "Line 0", exact: true });
+  await first.hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(first).toHaveCount(0);
+  await page.getByRole("button", { name: "Jump to" }).click();
+  await page.getByRole("dialog").locator("input").fill("Line 0");
+  await page.getByRole("dialog").getByText("Line 0", { exact: true }).click();
+  await expect(page).toHaveURL(new RegExp(ids["Line 0"]));
+  await page
+    .getByRole("navigation", { name: "Breadcrumb" })
+    .getByRole("button", { name: "Root" })
+    .click();
+  await expect(first).toBeInViewport();
+});

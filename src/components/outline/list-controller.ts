@@ -121,6 +121,9 @@ export class ListController {
       this.y = y;
       if (goal) scroller?.scrollTo(y);
       else scroller?.shift(y, distance);
+    } else if (goal) {
+      // FlashList may have been told to expect another offset, and would leave the first rows out.
+      scroller?.expect(y);
     }
     scroller?.tidy?.();
     this.look();
