@@ -9,7 +9,7 @@ export const bullet = (page: Page, text: string) =>
 export const row = (page: Page, name: string) => page.getByRole("treeitem", { name, exact: true });
 export const title = (page: Page) => page.getByRole("heading", { level: 1 });
 export const sheet = (page: Page) => page.getByRole("dialog");
-export const scroller = (page: Page) => page.locator("[data-scrolls-editor]");
+export const scroller = (page: Page) => page.locator("[data-scroller]");
 
 export function rowNames(page: Page): Promise<(string | null)[]> {
   return page.getByRole("treeitem").evaluateAll((rows) => rows.map((it) => it.ariaLabel));

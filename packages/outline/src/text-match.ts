@@ -20,7 +20,7 @@ const PLAIN_FORMS: Record<string, string> = {
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
 
 /** Patterns ignore ASCII case by themselves, so only other text has to be folded. */
-export function needsFolding(text: string): boolean {
+function needsFolding(text: string): boolean {
   return NON_ASCII.test(text);
 }
 
@@ -31,6 +31,11 @@ export function fold(text: string): string {
     .normalize("NFD")
     .replace(ACCENTS, "")
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] as string);
+}
+
+/** What any text that matches `query` holds once it is folded, phrases or not. */
+export function queryWords(query: string): string[] {
+  return fold(query).match(/[^\s"]+/g) ?? [];
 }
 
 /** A pattern for each word or quoted phrase. A quote still being typed runs to the end. */

@@ -7,7 +7,7 @@ import { prepareSearch } from "@nested-list-notes/outline/search";
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import Hash from "lucide-react-native/icons/hash";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { describeSearch } from "@/components/search/active-filters";
 import { FilterChips } from "@/components/search/filter-chips";
@@ -25,10 +25,6 @@ import { currentAccount } from "@/core/open-account";
 import { runJob } from "@/core/run-job";
 import { showToast } from "@/lib/toast";
 import { useSearch } from "@/stores/search-store";
-
-function prepare(): void {
-  void runJob(prepareSearch(currentAccount().tree));
-}
 
 interface SaveSheetProps {
   onClose(): void;
@@ -58,7 +54,10 @@ export function SearchScreen() {
   const { navigate } = useNavigation();
   const [sheet, setSheet] = useState<"filters" | "save" | null>(null);
   const close = () => setSheet(null);
-  useFocusEffect(prepare);
+  const withinId = useSearch((state) => state.withinId);
+  useFocusEffect(
+    useCallback(() => void runJob(prepareSearch(currentAccount().tree, { withinId })), [withinId]),
+  );
 
   const openFilters = () => {
     Keyboard.dismiss();

@@ -1,8 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
 import { Fragment, useState } from "react";
-import { Pressable, Text, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
+import { Tap, Words } from "@/components/lean/lean";
 import { itemLabel } from "@/core/item-label";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
@@ -90,22 +91,21 @@ interface CrumbProps {
 function Crumb({ id, label, minWidth, current }: CrumbProps) {
   const takesDrop = useDrag((state) => state.overCrumb === id);
   return (
-    <Pressable
+    <Tap
       ref={crumbRef(id)}
-      role="button"
-      aria-current={current ? "page" : undefined}
+      isCurrent={current}
       onPress={() => zoomTo(id)}
       style={{ minWidth, flexShrink: id === null ? 0 : readinessToShrink(label) }}
       className={`${PRESSABLE} max-w-56 px-1 ${takesDrop ? "bg-accent-soft" : ""}`}
     >
-      <Text
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      <Words
+        lines={1}
+        maxFontScale={MAX_FONT_SCALE}
         className={`text-center font-sans text-sm ${current ? "font-semibold text-foreground" : "text-muted-foreground"}`}
       >
         {label}
-      </Text>
-    </Pressable>
+      </Words>
+    </Tap>
   );
 }
 
@@ -135,19 +135,13 @@ interface GlyphProps {
 
 function Glyph({ glyph, label, width, onPress }: GlyphProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={{ width }}
-      className={PRESSABLE}
-    >
-      <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <Tap label={label} onPress={onPress} style={{ width }} className={PRESSABLE}>
+      <Words
+        maxFontScale={MAX_FONT_SCALE}
         className="text-center font-sans text-lg text-muted-foreground"
       >
         {glyph}
-      </Text>
-    </Pressable>
+      </Words>
+    </Tap>
   );
 }

@@ -13,7 +13,6 @@ import { RichText } from "@/components/row/rich-text";
 import { commandsAt } from "@/core/commands/table";
 import { startEditing } from "@/core/editing";
 import { currentAccount } from "@/core/open-account";
-import { useItem } from "@/hooks/use-tree";
 import { useEditing } from "@/stores/editing-store";
 import { fieldTextOf, itemOffset } from "./native/field-text";
 import { useSlot } from "./native/slot-store";
@@ -21,9 +20,9 @@ import { offsetOfTap } from "./native/tap-offset";
 import { type EditableTextProps, TEXT_PADDING, textClasses } from "./text-looks";
 
 /** An item's text. While it is edited it stays, unseen, to give the row its height under the field. */
-export function EditableText({ itemId, variant, level, expanded }: EditableTextProps) {
+export function EditableText({ item, variant, level, expanded }: EditableTextProps) {
   const { t } = useLingui();
-  const item = useItem(itemId);
+  const itemId = item.id;
   const isEdited = useEditing((state) => state.itemId === itemId);
   const slot = useRef<View>(null);
   const lines = useRef<TextLayoutLine[]>([]);
@@ -34,7 +33,6 @@ export function EditableText({ itemId, variant, level, expanded }: EditableTextP
     useSlot.setState({ view, variant });
     return () => useSlot.setState((state) => (state.view === view ? { view: null } : state));
   }, [isEdited, variant]);
-  if (!item) return null;
 
   const editAtTap = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
     slot.current?.measure((_x, _y, _width, _height, left, top) => {

@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 import type { MouseEvent } from "react";
 import { RichText } from "@/components/row/rich-text";
 import { startEditing } from "@/core/editing";
-import { useItem } from "@/hooks/use-tree";
 import { hasMouse } from "@/lib/pointer";
 import { useEditing } from "@/stores/editing-store";
 import { housesEditor } from "./dom/editor";
@@ -10,10 +9,9 @@ import { offsetAtPoint, selectionIn } from "./dom/offsets";
 import { type EditableTextProps, TEXT_PADDING, textClasses } from "./text-looks";
 
 /** An item's text. While it is edited, the one editor moves in and takes its place. */
-export function EditableText({ itemId, variant }: EditableTextProps) {
-  const item = useItem(itemId);
+export function EditableText({ item, variant }: EditableTextProps) {
+  const itemId = item.id;
   const isEdited = useEditing((state) => state.itemId === itemId);
-  if (!item) return null;
 
   const edit = ({ currentTarget, target, clientX, clientY }: MouseEvent<HTMLElement>) => {
     if (isEdited || (target as Element).closest("a[href], [role=button]")) return;

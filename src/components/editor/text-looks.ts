@@ -1,10 +1,10 @@
-import type { Item, ItemId } from "@nested-list-notes/outline/model";
+import type { Item } from "@nested-list-notes/outline/model";
 import { hasMouse } from "@/lib/pointer";
 
 export type TextVariant = "row" | "title";
 
 export interface EditableTextProps {
-  itemId: ItemId;
+  item: Item;
   variant: TextVariant;
   /** A row's place in the view, for screen readers. */
   level?: number;

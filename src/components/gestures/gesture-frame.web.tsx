@@ -14,8 +14,7 @@ export function GestureFrame({ frame, surface, children }: GestureFrameProps) {
   }, [surface]);
 
   return (
-    // The scroller needs the touch action too, or the browser keeps sideways touches to itself.
-    <View ref={frame} className="flex-1 web:**:touch-pan-y web:**:touch-pinch-zoom">
+    <View ref={frame} className="flex-1">
       {children}
     </View>
   );

@@ -51,7 +51,7 @@ function createPans(surface: () => Surface) {
   }
 
   const pull = gestures.pull(
-    () => press?.pointerType === "mouse" && !!(press.target as Element).closest("[data-bullet]"),
+    () => press?.pointerType === "mouse" && !!(press.target as Element).closest("[data-handle]"),
   );
   return {
     frame,

@@ -63,18 +63,12 @@ export interface CrumbArea extends Band {
   right: number;
 }
 
-/** The list fills as the measurements arrive. */
 export function measureCrumbs({ frame }: Surface): CrumbArea[] {
-  const areas: CrumbArea[] = [];
-  frame.measureInWindow((frameX, frameY) => {
-    for (const [view, id] of crumbViews) {
-      view.measureInWindow((x, y, width, height) => {
-        const [left, top] = [x - frameX, y - frameY];
-        areas.push({ id, left, top, right: left + width, bottom: top + height });
-      });
-    }
+  return Array.from(crumbViews, ([view, id]) => {
+    const [origin, crumb] = [frame.getBoundingClientRect(), view.getBoundingClientRect()];
+    const [left, top] = [crumb.x - origin.x, crumb.y - origin.y];
+    return { id, left, top, right: left + crumb.width, bottom: top + crumb.height };
   });
-  return areas;
 }
 
 /** On the web, how the list and the gestures that load after it find each other. */

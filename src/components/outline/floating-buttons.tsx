@@ -1,13 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
-import type { ItemId } from "@nested-list-notes/outline/model";
+import type { ParentId } from "@nested-list-notes/outline/model";
+import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Plus from "lucide-react-native/icons/plus";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/shallow";
+import { Box, Tap, Words } from "@/components/lean/lean";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
 import { addToPage } from "@/core/add-to-page";
 import { zoomToSibling } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
@@ -26,7 +26,7 @@ export function FloatingButtons() {
       style={styles.passThrough}
       className="absolute right-4 bottom-4 flex-row items-center gap-3"
     >
-      {zoomId === null ? null : <SiblingSteps zoomId={zoomId} />}
+      <SiblingSteps zoomId={zoomId} />
       <Pressable
         role="button"
         aria-label={t`Add item`}
@@ -40,39 +40,49 @@ export function FloatingButtons() {
 }
 
 interface SiblingStepsProps {
-  zoomId: ItemId;
+  zoomId: ParentId;
 }
 
 function SiblingSteps({ zoomId }: SiblingStepsProps) {
   const { t } = useLingui();
   const { position, count } = useTree(
     useShallow((tree) => {
-      const item = tree.get(zoomId);
+      const item = zoomId === null ? undefined : tree.get(zoomId);
       if (!item) return { position: 0, count: 0 };
       return { position: tree.indexOf(item) + 1, count: tree.childrenOf(item.parentId).length };
     }),
   );
-  if (count < 2) return null;
+  // Hidden and not unmounted, which spares a zoom from drawing the icons.
   return (
-    <View className="flex-row items-center rounded-full border border-border bg-card">
-      <IconButton
-        icon={ChevronUp}
-        label={t`Previous sibling`}
-        disabled={position === 1}
-        onPress={() => zoomToSibling(-1)}
-        className="rounded-full"
-      />
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+    <Box
+      className={`flex-row items-center rounded-full border border-border bg-card ${count < 2 ? "hidden" : ""}`}
+    >
+      <Step by={-1} icon={ChevronUp} label={t`Previous sibling`} disabled={position === 1} />
+      <Words maxFontScale={1.5} className="font-sans text-muted-foreground text-xs">
         {t`${position} of ${count}`}
-      </Text>
-      <IconButton
-        icon={ChevronDown}
-        label={t`Next sibling`}
-        disabled={position === count}
-        onPress={() => zoomToSibling(1)}
-        className="rounded-full"
-      />
-    </View>
+      </Words>
+      <Step by={1} icon={ChevronDown} label={t`Next sibling`} disabled={position === count} />
+    </Box>
+  );
+}
+
+interface StepProps {
+  by: -1 | 1;
+  icon: LucideIcon;
+  label: string;
+  disabled: boolean;
+}
+
+function Step({ by, icon, label, disabled }: StepProps) {
+  return (
+    <Tap
+      label={label}
+      disabled={disabled}
+      onPress={() => zoomToSibling(by)}
+      className={`h-11 w-11 items-center justify-center rounded-full ${disabled ? "opacity-40" : "hover:bg-muted active:bg-muted"}`}
+    >
+      <Icon icon={icon} />
+    </Tap>
   );
 }
 

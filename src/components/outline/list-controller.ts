@@ -52,18 +52,21 @@ export class ListController {
   private resting: ReturnType<typeof setTimeout> | undefined;
   private readonly builtAt: number;
 
-  constructor(private readonly tree: Tree) {
+  constructor(private tree: Tree) {
     this.page = this.open();
     this.builtAt = tree.structureVersion;
   }
 
-  /** Follows the zoom and the tree until the returned function is called. */
-  start(): () => void {
+  /** Follows the zoom and `tree` until the returned function is called. The place outlives a tree. */
+  start(tree: Tree): () => void {
+    const isStale = tree !== this.tree || tree.structureVersion !== this.builtAt;
+    this.tree = tree;
     const follow = () => useZoom.getState().arrival !== this.page.arrival && this.show(this.open());
     const stopZoom = useZoom.subscribe(follow);
     const stopTree = this.tree.subscribe(({ structural }) => structural && this.rebuild());
     useZoom.setState({ viewport: this });
-    if (this.tree.structureVersion !== this.builtAt) this.rebuild();
+    if (useZoom.getState().arrival !== this.page.arrival) follow();
+    else if (isStale) this.rebuild();
     return () => {
       stopZoom();
       stopTree();

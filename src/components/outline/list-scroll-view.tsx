@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { EditorScrollView } from "@/components/editor/editor-scroll-view";
-import { type ListScrollViewProps, reportOffset, useScrollRef } from "./scroll-report";
+import { reportOffset } from "@/components/lean/scroll-report";
+import { type ListScrollViewProps, useScrollRef } from "./list-scroll-props";
 
 const KEEP_FIRST_CHILD = { minIndexForVisible: 0 };
 /** Far below any content, so that the marker always counts as the first visible child. */

@@ -5,16 +5,14 @@ import {
   type ReactElement,
   type ReactNode,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
 } from "react";
-import { flushSync } from "react-dom";
-import type { ViewStyle } from "react-native";
-import { EditorScrollView } from "@/components/editor/editor-scroll-view";
+import { startEditor } from "@/components/editor/dom/editor";
+import { reportOffset } from "@/components/lean/scroll-report";
+import { WebScroller } from "@/components/lean/web-scroller";
+import { type ListScrollViewProps, useScrollRef } from "./list-scroll-props";
 import { restoreReadingOrder } from "./reading-order";
-import { type ListScrollViewProps, reportOffset, useScrollRef } from "./scroll-report";
-
-/** The list keeps its own place, and the browser would correct it a second time. */
-const NO_ANCHOR = { overflowAnchor: "none" } as ViewStyle;
 
 /** FlashList has no prop for the element around its cells, which must be the tree without the title. */
 function holdsCells(child: ReactNode): child is ReactElement<{ data: unknown[] }> {
@@ -22,7 +20,7 @@ function holdsCells(child: ReactNode): child is ReactElement<{ data: unknown[] }
 }
 
 export function ListScrollView(props: ListScrollViewProps) {
-  const { ref, scroller, onScroll, style, children, ...others } = props;
+  const { ref, scroller, onScroll, contentContainerStyle, children } = props;
   const { t } = useLingui();
   const view = useScrollRef(ref);
   const tree = useRef<HTMLDivElement>(null);
@@ -31,10 +29,10 @@ export function ListScrollView(props: ListScrollViewProps) {
     isPressed.current = event.type === "pointerdown";
   };
 
+  useLayoutEffect(startEditor, []);
   useImperativeHandle(scroller, () => {
     const scrollTo = (y: number) => {
-      const node: HTMLElement | undefined = view.current?.getScrollableNode();
-      if (node) node.scrollTop = y;
+      view.current?.scrollTo({ y });
       reportOffset(onScroll, y);
     };
     return {
@@ -50,19 +48,7 @@ export function ListScrollView(props: ListScrollViewProps) {
   });
 
   return (
-    <EditorScrollView
-      {...others}
-      ref={view}
-      style={[style, NO_ANCHOR]}
-      scrollEventThrottle={1}
-      onScroll={(event) =>
-        // Drawn within this frame, so FlashList must not skip ahead to make up for being late.
-        flushSync(() => {
-          onScroll?.(event);
-          reportOffset(onScroll, view.current?.getScrollableNode().scrollTop, 2);
-        })
-      }
-    >
+    <WebScroller ref={view} onScroll={onScroll} contentContainerStyle={contentContainerStyle}>
       {Children.map(children, (child) =>
         holdsCells(child) ? (
           <div
@@ -81,6 +67,6 @@ export function ListScrollView(props: ListScrollViewProps) {
           child
         ),
       )}
-    </EditorScrollView>
+    </WebScroller>
   );
 }

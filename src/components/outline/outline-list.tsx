@@ -3,21 +3,21 @@ import type { Row } from "@nested-list-notes/outline/visible-rows";
 import { FlashList } from "@shopify/flash-list";
 import { useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { create } from "zustand";
-import { MovableRow } from "@/components/gestures/movable-row";
 import { OutlineGestures } from "@/components/gestures/outline-gestures";
+import { LEAN_LIST } from "@/components/lean/lean-list";
+import type { ScrollReport } from "@/components/lean/scroll-report";
 import { OutlineRow } from "@/components/row/outline-row";
-import { BULLET_WIDTH, indentOf, maxIndentLevel } from "@/components/row/row-metrics";
+import { bulletMiddle, maxIndentLevel } from "@/components/row/row-metrics";
 import type { Arrival } from "@/stores/zoom-store";
 import { EmptyPage } from "./empty-page";
 import { ListController } from "./list-controller";
 import { ListScrollView } from "./list-scroll-view";
 import { PageTitle } from "./page-title";
-import type { ScrollReport } from "./scroll-report";
 import { ZoomTransition } from "./zoom-transition";
 
 const MARK_MS = 1200;
 /** A new page draws little more than what shows. It draws ahead once it is scrolled. */
-const DRAW_DISTANCE = { still: 60, scrolled: 450 };
+const DRAW_DISTANCE = { still: 20, scrolled: 450 };
 /** The controller keeps the place, for rows and title alike. */
 const NOT_MAINTAINED = { disabled: true };
 /** Leaves the last row clear of the floating buttons. */
@@ -35,7 +35,7 @@ interface OutlineListProps {
 /** The zoomed item's page: its title and the visible rows below it. */
 export function OutlineList({ tree, width }: OutlineListProps) {
   const [controller] = useState(() => new ListController(tree));
-  useLayoutEffect(() => controller.start(), [controller]);
+  useLayoutEffect(() => controller.start(tree), [controller, tree]);
   const { zoomId, arrival, rows } = useSyncExternalStore(
     controller.subscribe,
     () => controller.page,
@@ -54,9 +54,10 @@ export function OutlineList({ tree, width }: OutlineListProps) {
       <OutlineGestures
         list={controller.list}
         rows={rows}
-        indentOf={(depth) => indentOf(Math.min(depth, deepest)) + BULLET_WIDTH / 2}
+        indentOf={(depth) => bulletMiddle(Math.min(depth, deepest))}
       >
         <FlashList
+          {...LEAN_LIST}
           ref={controller.list}
           data={rows}
           keyExtractor={keyOf}
@@ -87,13 +88,6 @@ interface ListRowProps extends Pick<Row, "id" | "depth"> {
 function ListRow({ id, depth, deepest }: ListRowProps) {
   const marked = useMark((state) => state.markId === id);
   return (
-    <MovableRow itemId={id}>
-      <OutlineRow
-        itemId={id}
-        depth={depth}
-        indentLevel={Math.min(depth, deepest)}
-        marked={marked}
-      />
-    </MovableRow>
+    <OutlineRow itemId={id} depth={depth} indentLevel={Math.min(depth, deepest)} marked={marked} />
   );
 }

@@ -4,8 +4,10 @@ import { useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { BacklinkList } from "@/components/details/backlink-list";
 import { EditableText } from "@/components/editor/editable-text";
+import { Box } from "@/components/lean/lean";
 import { RowNotes } from "@/components/row/row-notes";
 import { TaskCheckbox } from "@/components/row/task-checkbox";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 
 interface PageTitleProps {
@@ -15,6 +17,7 @@ interface PageTitleProps {
 /** The zoomed item, above its rows. Root has no title. */
 export function PageTitle({ zoomId }: PageTitleProps) {
   const item = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.get(zoomId) : undefined));
+  const text = useItemLabel(zoomId ?? "");
   // FlashList notices when a row changes its height, but not when its header does.
   const [, setLaidOut] = useLayoutState<unknown>(null);
   const last = useRef(item);
@@ -29,13 +32,13 @@ export function PageTitle({ zoomId }: PageTitleProps) {
       onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.height)}
       className="gap-2 px-4 pt-1 pb-2 web:[&_h1]:rounded-md web:[&_h1]:outline-offset-2"
     >
-      <View className="flex-row items-start">
-        {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
-        <View className="min-w-0 flex-1">
-          <EditableText itemId={item.id} variant="title" />
-          <RowNotes item={item} withoutBacklinks />
-        </View>
-      </View>
+      <Box className="flex-row items-start">
+        {item.kind === "task" ? <TaskCheckbox item={item} text={text} /> : null}
+        <Box className="min-w-0 flex-1">
+          <EditableText item={item} variant="title" />
+          <RowNotes item={item} />
+        </Box>
+      </Box>
       <BacklinkList itemId={item.id} />
     </View>
   );

@@ -1,21 +1,46 @@
+/** The most cells that already stand in order, `pinned` among them. `places` are their DOM indexes. */
+function longestRun(places: number[], pinned: number): Set<number> {
+  interface Run {
+    index: number;
+    weight: number;
+    before?: Run;
+  }
+  const heaviest = (runs: Run[]) =>
+    runs.reduce<Run | undefined>(
+      (best, run) => (best && best.weight >= run.weight ? best : run),
+      undefined,
+    );
+  const runs: Run[] = [];
+  for (const [index, place] of places.entries()) {
+    const before = heaviest(runs.filter((run) => (places[run.index] as number) < place));
+    const weight = (before?.weight ?? 0) + (index === pinned ? places.length : 1);
+    runs.push({ index, weight, before });
+  }
+  const staying = new Set<number>();
+  for (let run = heaviest(runs); run; run = run.before) staying.add(run.index);
+  return staying;
+}
+
 /**
  * Puts recycled cells back in the order in which they show, which is how screen readers, Tab and a
- * selection go through them. The cell with the focus is never moved, because it would lose it.
+ * selection go through them. A moved cell is styled and laid out anew, so as few move as can be.
  */
 export function restoreReadingOrder(container: Element): void {
-  const top = (cell: HTMLElement) => Number.parseFloat(cell.style.top);
-  const cells = ([...container.children] as HTMLElement[]).sort((a, b) => top(a) - top(b));
-  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
-  const fixed = focused < 0 ? cells.length >> 1 : focused;
-  const follows = (a: Node, b: Node) =>
-    Boolean(a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING);
+  const cells = ([...container.children] as HTMLElement[])
+    .map((cell, place) => ({ cell, place, top: Number.parseFloat(cell.style.top) }))
+    .sort((a, b) => a.top - b.top);
+  if (cells.every(({ place }, index) => place === index)) return;
 
-  for (let index = fixed + 1; index < cells.length; index++) {
-    const [above, cell] = cells.slice(index - 1) as [HTMLElement, HTMLElement];
-    if (!follows(above, cell)) above.after(cell);
+  // A move drops the focus. A button can take it back, but the editor would lose a half-typed word.
+  const focused = document.activeElement as HTMLElement;
+  const pinned = cells.findIndex(({ cell }) => focused.isContentEditable && cell.contains(focused));
+  const staying = longestRun(
+    cells.map(({ place }) => place),
+    pinned,
+  );
+  for (let index = cells.length - 1; index >= 0; index--) {
+    const { cell } = cells[index] as { cell: HTMLElement };
+    if (!staying.has(index)) container.insertBefore(cell, cells[index + 1]?.cell ?? null);
   }
-  for (let index = fixed - 1; index >= 0; index--) {
-    const [cell, below] = cells.slice(index) as [HTMLElement, HTMLElement];
-    if (!follows(cell, below)) below.before(cell);
-  }
+  if (document.activeElement !== focused) focused.focus({ preventScroll: true });
 }

@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
 import type { Tree } from "@nested-list-notes/outline/tree";
-import { Text } from "react-native";
+import { Words } from "@/components/lean/lean";
 import { itemLabel } from "@/core/item-label";
 import { useTree } from "@/hooks/use-tree";
 import { excerpt } from "@/lib/excerpt";
@@ -31,8 +31,8 @@ export function ItemPath({ itemId }: ItemPathProps) {
   const { t } = useLingui();
   const path = useTree((tree) => pathText(tree, itemId));
   return (
-    <Text numberOfLines={1} className="font-sans text-muted-foreground text-sm">
+    <Words lines={1} className="font-sans text-muted-foreground text-sm">
       {path || t`Root`}
-    </Text>
+    </Words>
   );
 }

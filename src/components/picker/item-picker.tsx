@@ -1,11 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
 import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
+import { prepareSearch } from "@nested-list-notes/outline/search";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { TextInputKeyPressEvent } from "react-native";
+import { LEAN_LIST } from "@/components/lean/lean-list";
 import { MarkedText } from "@/components/search/marked-text";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Field } from "@/components/ui/field";
@@ -13,6 +15,7 @@ import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { currentAccount } from "@/core/open-account";
+import { runJob } from "@/core/run-job";
 import { useTree } from "@/hooks/use-tree";
 import { useZoom } from "@/stores/zoom-store";
 import { ChoiceRow } from "./choice-row";
@@ -50,6 +53,9 @@ export function ItemPicker({
 }: ItemPickerProps) {
   const { t } = useLingui();
   const list = useRef<FlashListRef<Choice>>(null);
+  useEffect(() => {
+    void runJob(prepareSearch(currentAccount().tree, { excludeBranchId }));
+  }, [excludeBranchId]);
 
   // Read once for each query, so that a pull doesn't move the rows under a finger.
   const find = (query: string) => {
@@ -102,6 +108,7 @@ export function ItemPicker({
         onSubmitEditing={() => choices[active] && onPick(choices[active].id)}
       />
       <FlashList
+        {...LEAN_LIST}
         ref={list}
         data={choices}
         keyboardShouldPersistTaps="handled"

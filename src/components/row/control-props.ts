@@ -1,18 +1,6 @@
 import type { ItemId } from "@nested-list-notes/outline/model";
 import type { ReactNode } from "react";
 
-export interface RowButtonProps {
-  label: string;
-  className: string;
-  /** Makes it a checkbox. */
-  checked?: boolean;
-  isBullet?: boolean;
-  width?: number;
-  height?: number;
-  onPress(): void;
-  children: ReactNode;
-}
-
 export interface RowFrameProps {
   itemId: ItemId;
   label: string;
@@ -21,7 +9,10 @@ export interface RowFrameProps {
   /** Undefined for an item without children. */
   expanded: boolean | undefined;
   className: string;
-  indent: number;
+  /** How many steps it is indented, each with a line down from that ancestor's bullet. */
+  indentLevel: number;
+  /** How far a swipe or a shake has moved it sideways. */
+  shift: number;
   children: ReactNode;
 }
 
@@ -29,7 +20,7 @@ export interface InlineLinkProps extends InlineTextProps {
   href: string;
 }
 
-export interface InlineTextProps {
+interface InlineTextProps {
   className: string;
   children: string;
 }
@@ -38,13 +29,6 @@ export interface InlineReferenceProps extends InlineTextProps {
   id: ItemId;
   /** Missing when the target is gone. */
   onPress?(): void;
-}
-
-/** A box that is only there to be seen. */
-export interface ShapeProps {
-  className: string;
-  left?: number;
-  children?: ReactNode;
 }
 
 export interface InlineButtonProps extends InlineTextProps {

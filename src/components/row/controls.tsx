@@ -1,36 +1,30 @@
-import { Linking, Pressable, Text, View } from "react-native";
+import { Linking, Text, View } from "react-native";
 import type {
   InlineButtonProps,
   InlineLinkProps,
   InlineReferenceProps,
-  InlineTextProps,
-  RowButtonProps,
   RowFrameProps,
-  ShapeProps,
 } from "./control-props";
+import { bulletMiddle, indentOf } from "./row-metrics";
 
 /** A phone's screen reader gets the row's level and state from its text, which it can focus. */
-export function RowFrame({ className, indent, children }: RowFrameProps) {
+export function RowFrame({ className, indentLevel, shift, children }: RowFrameProps) {
   return (
-    <View className={className} style={{ paddingLeft: indent }}>
+    // Never flattened, or a first shift would re-parent what is under the finger.
+    <View
+      collapsable={false}
+      className={className}
+      style={{ paddingLeft: indentOf(indentLevel), transform: [{ translateX: shift }] }}
+    >
+      {Array.from({ length: indentLevel }, (_, level) => (
+        <View
+          key={level}
+          className="absolute inset-y-0 w-px bg-border"
+          style={{ left: bulletMiddle(level) - 0.5 }}
+        />
+      ))}
       {children}
     </View>
-  );
-}
-
-export function RowButton(props: RowButtonProps) {
-  const { label, className, checked, width, height, onPress, children } = props;
-  return (
-    <Pressable
-      role={checked === undefined ? "button" : "checkbox"}
-      aria-label={label}
-      aria-checked={checked}
-      className={`items-center justify-center ${className}`}
-      style={{ width, height }}
-      onPress={onPress}
-    >
-      {children}
-    </Pressable>
   );
 }
 
@@ -42,23 +36,11 @@ export function InlineLink({ className, href, children }: InlineLinkProps) {
   );
 }
 
-export function InlineText({ className, children }: InlineTextProps) {
-  return <Text className={className}>{children}</Text>;
-}
-
 export function InlineReference({ className, onPress, children }: InlineReferenceProps) {
   return (
     <Text role={onPress && "link"} className={className} onPress={onPress}>
       {children}
     </Text>
-  );
-}
-
-export function Shape({ className, left, children }: ShapeProps) {
-  return (
-    <View className={className} style={{ left }}>
-      {children}
-    </View>
   );
 }
 

@@ -1,19 +1,28 @@
-// Plain elements: a zoom mounts a screenful of these, and `Pressable` costs several times as much.
-
 import type { KeyboardEvent, MouseEvent } from "react";
 import { startEditing } from "@/core/editing";
 import type {
   InlineButtonProps,
   InlineLinkProps,
   InlineReferenceProps,
-  InlineTextProps,
-  RowButtonProps,
   RowFrameProps,
-  ShapeProps,
 } from "./control-props";
+import { bulletMiddle, INDENT_STEP, indentOf } from "./row-metrics";
+
+const GUIDES = `repeating-linear-gradient(to right, var(--border) 0 1px, transparent 0 ${INDENT_STEP}px)`;
+
+/** The guides are a background, so that a deep row costs no more than a shallow one. */
+function indentation(level: number) {
+  return {
+    paddingLeft: indentOf(level),
+    backgroundImage: GUIDES,
+    backgroundPositionX: bulletMiddle(0),
+    backgroundSize: `${level * INDENT_STEP}px`,
+    backgroundRepeat: "no-repeat",
+  };
+}
 
 export function RowFrame(props: RowFrameProps) {
-  const { itemId, label, level, expanded, className, indent, children } = props;
+  const { itemId, label, level, expanded, className, indentLevel, shift, children } = props;
   const editOnReturn = (event: KeyboardEvent) => {
     if (event.key !== "Enter" || event.target !== event.currentTarget) return;
     event.preventDefault();
@@ -27,29 +36,12 @@ export function RowFrame(props: RowFrameProps) {
       aria-expanded={expanded}
       tabIndex={0}
       data-item-id={itemId}
-      className={`group/row relative flex ${className}`}
-      style={{ paddingLeft: indent }}
+      className={`group/row flex ${className}`}
+      style={{ ...indentation(indentLevel), translate: shift === 0 ? undefined : `${shift}px` }}
       onKeyDown={editOnReturn}
     >
       {children}
     </div>
-  );
-}
-
-export function RowButton(props: RowButtonProps) {
-  const { label, className, checked, isBullet, width, height, onPress, children } = props;
-  return (
-    <button
-      type="button"
-      {...(checked !== undefined && { role: "checkbox", "aria-checked": checked })}
-      aria-label={label}
-      data-bullet={isBullet ? "" : undefined}
-      className={`group/button flex shrink-0 cursor-pointer select-none items-center justify-center ${className}`}
-      style={{ width, height }}
-      onClick={() => onPress()}
-    >
-      {children}
-    </button>
   );
 }
 
@@ -59,10 +51,6 @@ export function InlineLink({ className, href, children }: InlineLinkProps) {
       {children}
     </a>
   );
-}
-
-export function InlineText({ className, children }: InlineTextProps) {
-  return <span className={className}>{children}</span>;
 }
 
 export function InlineReference({ id, className, onPress, children }: InlineReferenceProps) {
@@ -75,14 +63,6 @@ export function InlineReference({ id, className, onPress, children }: InlineRefe
     <a data-ref={id} href={onPress && `/item/${id}`} className={className} onClick={follow}>
       {children}
     </a>
-  );
-}
-
-export function Shape({ className, left, children }: ShapeProps) {
-  return (
-    <span className={`flex flex-col ${className}`} style={{ left }}>
-      {children}
-    </span>
   );
 }
 

@@ -1,27 +1,37 @@
 import type { ItemId } from "@nested-list-notes/outline/model";
+import type { Tree } from "@nested-list-notes/outline/tree";
 import { memo } from "react";
-import { Text } from "react-native";
+import { useShallow } from "zustand/shallow";
 import { EditableText } from "@/components/editor/editable-text";
-import { useItem, useTree } from "@/hooks/use-tree";
+import { Box, Words } from "@/components/lean/lean";
+import { itemLabel } from "@/core/item-label";
+import { useTree } from "@/hooks/use-tree";
 import { hasMouse } from "@/lib/pointer";
-import { RowFrame, Shape } from "./controls";
-import { Guides } from "./guides";
+import { useDrag } from "@/stores/drag-store";
+import { RowFrame } from "./controls";
 import { Bullet, Chevron, RowMenu } from "./row-buttons";
-import { indentOf } from "./row-metrics";
 import { RowNotes } from "./row-notes";
 import { TaskCheckbox } from "./task-checkbox";
-import { useRowLabel } from "./use-row-label";
 
 /** Says how deep a row is once the screen has no room to indent it further. */
 function LevelNumber({ level }: { level: number }) {
   return (
-    <Text
-      aria-hidden
+    <Words
+      isDecorative
       className={`absolute left-1 rounded-sm bg-muted px-1 font-sans text-muted-foreground text-xs ${hasMouse ? "top-2" : "top-3.5"}`}
     >
       {level}
-    </Text>
+    </Words>
   );
+}
+
+/** All that a row shows, so that it takes one subscription. */
+function readRow(tree: Tree, itemId: ItemId) {
+  const node = tree.node(itemId);
+  if (!node) return null;
+  const { item, children } = node;
+  const backlinks = tree.backlinks(itemId).length;
+  return { item, text: itemLabel(tree, item), hasChildren: children.length > 0, backlinks };
 }
 
 interface OutlineRowProps {
@@ -35,11 +45,11 @@ interface OutlineRowProps {
 
 export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
   const { itemId, depth, indentLevel, marked } = props;
-  const item = useItem(itemId);
-  const hasChildren = useTree((tree) => tree.childrenOf(itemId).length > 0);
-  const text = useRowLabel(itemId);
-  if (!item) return null;
+  const read = useTree(useShallow((tree) => readRow(tree, itemId)));
+  const shift = useDrag(({ shifted }) => (shifted?.itemId === itemId ? shifted.x : 0));
+  if (!read) return null;
 
+  const { item, text, hasChildren, backlinks } = read;
   const level = depth + 1;
   const folded = hasChildren && item.collapsed;
   const expanded = hasChildren ? !folded : undefined;
@@ -50,18 +60,18 @@ export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
       label={text}
       level={level}
       expanded={expanded}
-      indent={indentOf(indentLevel)}
+      indentLevel={indentLevel}
+      shift={shift}
       className={`flex-row items-start rounded-lg ${marked ? "bg-accent-soft" : ""}`}
     >
-      <Guides count={indentLevel} />
       {depth > indentLevel ? <LevelNumber level={level} /> : null}
       {hasMouse ? chevron : null}
       <Bullet itemId={itemId} text={text} folded={folded} />
-      {item.kind === "task" ? <TaskCheckbox item={item} /> : null}
-      <Shape className="min-w-0 flex-1">
-        <EditableText itemId={itemId} variant="row" level={level} expanded={expanded} />
-        <RowNotes item={item} />
-      </Shape>
+      {item.kind === "task" ? <TaskCheckbox item={item} text={text} /> : null}
+      <Box className="min-w-0 flex-1">
+        <EditableText item={item} variant="row" level={level} expanded={expanded} />
+        <RowNotes item={item} backlinks={backlinks} />
+      </Box>
       {hasMouse ? null : chevron}
       <RowMenu itemId={itemId} text={text} />
     </RowFrame>

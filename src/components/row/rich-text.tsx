@@ -1,11 +1,12 @@
 import { t } from "@lingui/core/macro";
 import type { Item, ItemId } from "@nested-list-notes/outline/model";
 import { referenceText } from "@nested-list-notes/outline/rich-text/display-text";
+import { Words } from "@/components/lean/lean";
 import { openSearch } from "@/core/search";
 import { zoomTo } from "@/core/zoom";
 import { useTagColor } from "@/hooks/use-tag-color";
 import { useTree } from "@/hooks/use-tree";
-import { InlineButton, InlineLink, InlineReference, InlineText } from "./controls";
+import { InlineButton, InlineLink, InlineReference } from "./controls";
 import {
   chipClasses,
   type Run,
@@ -47,8 +48,7 @@ function RunText({ run }: { run: Run }) {
   if ("ref" in run) return <Reference id={run.ref} />;
   if (run.tagId) return <Tag run={run} tagId={run.tagId} />;
   const className = runClasses(run);
-  if (!run.href)
-    return className ? <InlineText className={className}>{run.text}</InlineText> : run.text;
+  if (!run.href) return className ? <Words className={className}>{run.text}</Words> : run.text;
   return (
     <InlineLink className={className} href={run.href}>
       {run.text}

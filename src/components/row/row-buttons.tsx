@@ -1,11 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { setCollapsed } from "@nested-list-notes/outline/commands/structure";
 import type { ItemId } from "@nested-list-notes/outline/model";
+import { Box, Tap } from "@/components/lean/lean";
 import { perform } from "@/core/edits";
 import { zoomTo } from "@/core/zoom";
 import { hasMouse } from "@/lib/pointer";
 import { openSheet } from "@/stores/sheet-store";
-import { RowButton, Shape } from "./controls";
 import { BULLET_WIDTH, CHEVRON_WIDTH, ROW_HEIGHT } from "./row-metrics";
 
 /** For a button's picture. Left out rather than transparent, so that the browser lays out less. */
@@ -25,20 +25,19 @@ interface FoldProps extends ButtonProps {
 
 export function Bullet({ itemId, text, folded }: FoldProps) {
   return (
-    <RowButton
-      isBullet
+    <Tap
+      isHandle
       label={t`Zoom into ${text}`}
-      className="rounded-full active:bg-accent-soft"
-      width={BULLET_WIDTH}
-      height={ROW_HEIGHT}
+      className="items-center justify-center rounded-full active:bg-accent-soft"
+      style={{ width: BULLET_WIDTH, height: ROW_HEIGHT }}
       onPress={() => zoomTo(itemId)}
     >
-      <Shape
-        className={`h-5 w-5 items-center justify-center rounded-full web:group-hover/button:bg-accent-soft ${folded ? "bg-border" : ""}`}
+      <Box
+        className={`h-5 w-5 items-center justify-center rounded-full web:[:hover>&]:bg-accent-soft ${folded ? "bg-border" : ""}`}
       >
-        <Shape className="h-1.5 w-1.5 rounded-full bg-muted-foreground" />
-      </Shape>
-    </RowButton>
+        <Box className="h-1.5 w-1.5 rounded-full bg-muted-foreground" />
+      </Box>
+    </Tap>
   );
 }
 
@@ -46,17 +45,16 @@ export function Bullet({ itemId, text, folded }: FoldProps) {
 export function Chevron({ itemId, text, folded }: FoldProps) {
   const place = hasMouse ? "-ml-6 pl-2.5" : "";
   return (
-    <RowButton
+    <Tap
       label={folded ? t`Expand ${text}` : t`Collapse ${text}`}
-      className={`rounded-lg active:bg-muted ${place}`}
-      width={CHEVRON_WIDTH}
-      height={ROW_HEIGHT}
+      className={`items-center justify-center rounded-lg active:bg-muted ${place}`}
+      style={{ width: CHEVRON_WIDTH, height: ROW_HEIGHT }}
       onPress={() => perform((context) => setCollapsed(context, itemId, !folded))}
     >
-      <Shape
+      <Box
         className={`h-[7px] w-[7px] border-muted-foreground border-r-[1.5px] border-b-[1.5px] ${folded ? "mr-0.5 -rotate-45" : `mb-1 rotate-45 ${ON_HOVER}`}`}
       />
-    </RowButton>
+    </Tap>
   );
 }
 
@@ -64,16 +62,15 @@ const DOT = `h-[2.5px] w-[2.5px] rounded-full bg-outline ${ON_HOVER}`;
 
 export function RowMenu({ itemId, text }: ButtonProps) {
   return (
-    <RowButton
+    <Tap
       label={t`Details of ${text}`}
-      className="flex-col gap-0.5 rounded-lg hover:bg-muted active:bg-muted"
-      width={32}
-      height={ROW_HEIGHT}
+      className="items-center justify-center gap-0.5 rounded-lg hover:bg-muted active:bg-muted"
+      style={{ width: 32, height: ROW_HEIGHT }}
       onPress={() => openSheet({ name: "details", itemId })}
     >
-      <Shape className={DOT} />
-      <Shape className={DOT} />
-      <Shape className={DOT} />
-    </RowButton>
+      <Box className={DOT} />
+      <Box className={DOT} />
+      <Box className={DOT} />
+    </Tap>
   );
 }

@@ -6,13 +6,17 @@ export const BULLET_WIDTH = hasMouse ? 28 : 44;
 export const CHEVRON_WIDTH = hasMouse ? 24 : 44;
 
 const GUTTER = hasMouse ? 28 : 4;
-const INDENT_STEP = hasMouse ? 32 : 22;
+export const INDENT_STEP = hasMouse ? 32 : 22;
 /** What the deepest row keeps for its bullet, its text and its buttons. */
 const LEAST_ROW_WIDTH = hasMouse ? 340 : 270;
 
 /** The left edge of the bullet's target. */
 export function indentOf(level: number): number {
   return GUTTER + level * INDENT_STEP;
+}
+
+export function bulletMiddle(level: number): number {
+  return indentOf(level) + BULLET_WIDTH / 2;
 }
 
 /** The deepest indentation that leaves text a readable width. */

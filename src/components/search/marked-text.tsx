@@ -1,5 +1,5 @@
 import { matchRanges } from "@nested-list-notes/outline/text-match";
-import { Text } from "react-native";
+import { Words } from "@/components/lean/lean";
 
 /** About what two lines hold on a wide screen. */
 const EXCERPT_LENGTH = 240;
@@ -29,16 +29,16 @@ export function MarkedText({ text, query }: MarkedTextProps) {
   const to = from + EXCERPT_LENGTH;
   const shown = ranges.filter(({ start }) => start < to);
   return (
-    <Text numberOfLines={2} className="font-sans text-base text-foreground">
+    <Words lines={2} className="font-sans text-base text-foreground">
       {from > 0 ? "…" : null}
       {shown.flatMap(({ start, end }, index) => [
         text.slice(shown[index - 1]?.end ?? from, start),
-        <Text key={index} testID="match" className="bg-accent-soft font-semibold text-accent">
+        <Words key={index} testID="match" className="bg-accent-soft font-semibold text-accent">
           {text.slice(start, end)}
-        </Text>,
+        </Words>,
       ])}
       {text.slice(shown.at(-1)?.end ?? from, to)}
       {text.length > to ? "…" : null}
-    </Text>
+    </Words>
   );
 }

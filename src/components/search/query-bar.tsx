@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
+import { Box } from "@/components/lean/lean";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -45,7 +46,12 @@ export function QueryBar() {
       selectTextOnFocus
       className="flex-1"
       leading={<Icon icon={Search} size={18} />}
-      trailing={query ? <IconButton icon={X} label={t`Clear the text`} onPress={clear} /> : null}
+      trailing={
+        // Hidden and not unmounted, so that the first key has only its results to draw.
+        <Box className={query ? "" : "hidden"}>
+          <IconButton icon={X} label={t`Clear the text`} onPress={clear} />
+        </Box>
+      }
     />
   );
 }

@@ -1,28 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Item } from "@nested-list-notes/outline/model";
 import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
-import { Keyboard, Pressable, View } from "react-native";
+import { Keyboard } from "react-native";
 import { DateBadge } from "@/components/dates/date-badge";
+import { Box, Tap } from "@/components/lean/lean";
 import { ItemPath } from "@/components/picker/item-path";
-import { Icon } from "@/components/ui/icon";
+import { TaskBox } from "@/components/row/task-checkbox";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
 import { MarkedText } from "./marked-text";
-
-interface TaskMarkProps {
-  done: boolean;
-}
-
-function TaskMark({ done }: TaskMarkProps) {
-  const { t } = useLingui();
-  return (
-    <View role="img" aria-label={done ? t`Done task` : t`Open task`}>
-      <Icon icon={done ? SquareCheck : Square} size={17} />
-    </View>
-  );
-}
 
 interface ResultRowProps {
   item: Item;
@@ -37,24 +23,23 @@ export function ResultRow({ item, query }: ResultRowProps) {
     zoomTo(item.id);
   };
   return (
-    <Pressable
-      role="button"
+    <Tap
       testID="result"
       onPress={open}
-      className="w-full max-w-page flex-row gap-2 self-center rounded-lg px-4 py-2 hover:bg-card active:bg-card"
+      className="w-full max-w-page flex-row gap-2 web:mx-auto self-center rounded-lg px-4 py-2 hover:bg-card active:bg-card"
     >
-      <View className="h-6 w-5 items-center justify-center">
+      <Box className="h-6 w-5 items-center justify-center">
         {item.kind === "task" ? (
-          <TaskMark done={item.done} />
+          <TaskBox done={item.done} label={item.done ? t`Done task` : t`Open task`} />
         ) : (
-          <View className="h-1.5 w-1.5 rounded-full bg-outline" />
+          <Box className="h-1.5 w-1.5 rounded-full bg-outline" />
         )}
-      </View>
-      <View className="min-w-0 flex-1 gap-0.5">
+      </Box>
+      <Box className="min-w-0 flex-1 gap-0.5">
         <MarkedText text={text || t`Untitled`} query={query} />
         <ItemPath itemId={item.id} />
         <DateBadge item={item} />
-      </View>
-    </Pressable>
+      </Box>
+    </Tap>
   );
 }

@@ -5,7 +5,8 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useLayoutEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/lean/lean";
+import { LEAN_LIST } from "@/components/lean/lean-list";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
@@ -17,8 +18,10 @@ import { ResultRow } from "./result-row";
 /** The list does work for each entry that it is given, so it gets more only as it is scrolled. */
 const FIRST_WINDOW = 100;
 const FREE_SCROLLING = { disabled: true };
+/** FlashList would draw and measure its first screenful in several passes. */
+const ALL_AT_ONCE = { initialDrawBatchSize: 16 };
 /** Each key redraws every mounted row, so few are kept beyond the edge. */
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 40;
 
 interface SearchResultsProps {
   onSave(): void;
@@ -58,20 +61,22 @@ export function SearchResults({ onSave }: SearchResultsProps) {
 
   return (
     <>
-      {isBlank ? null : (
-        <View className="w-full max-w-page flex-row items-center justify-between self-center pr-1 pl-5">
-          <Text role="status" variant="small" tone="muted">
-            {count === size
-              ? t`${count}+ results`
-              : plural(count, { one: "# result", other: "# results" })}
-          </Text>
-          <Button variant="quiet" label={t`Save search`} onPress={onSave} />
-        </View>
-      )}
+      <Box
+        className={`w-full max-w-page flex-row items-center justify-between self-center pr-1 pl-5 ${isBlank ? "hidden" : ""}`}
+      >
+        <Text role="status" variant="small" tone="muted">
+          {count === size
+            ? t`${count}+ results`
+            : plural(count, { one: "# result", other: "# results" })}
+        </Text>
+        <Button variant="quiet" label={t`Save search`} onPress={onSave} />
+      </Box>
       <FlashList
+        {...LEAN_LIST}
         ref={list}
         data={results}
         renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
+        overrideProps={ALL_AT_ONCE}
         ListEmptyComponent={empty}
         onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
         onEndReachedThreshold={2}

@@ -29,12 +29,13 @@ let slot: HTMLElement | null = null;
 let shown: { itemId: string; placements: number; anchor: number; head: number } | null = null;
 let isComposing = false;
 let landing: Landing | null = null;
+let needsCaret = false;
 let frame = 0;
 
 const hasFocus = () => document.activeElement === element;
 
 function readSelection(): void {
-  if (shown?.placements !== useEditing.getState().placements || !hasFocus()) return;
+  if (shown?.placements !== useEditing.getState().placements || needsCaret || !hasFocus()) return;
   const selection = selectionIn(element);
   if (!selection || (selection.anchor === shown.anchor && selection.head === shown.head)) return;
   Object.assign(shown, selection);
@@ -48,7 +49,7 @@ function scrollToCaret(): void {
     revealItem(text.item.id);
     return;
   }
-  const scroller = element.closest("[data-scrolls-editor]");
+  const scroller = element.closest("[data-scroller]");
   if (!scroller) return;
   const view = scroller.getBoundingClientRect();
   const whole = element.getBoundingClientRect();
@@ -87,7 +88,7 @@ function select({ anchor, head }: EditedText): void {
 }
 
 /** Brings the element's place, text, focus and selection in line with the store and the tree. */
-function show(): void {
+function show(takesCaret = true): void {
   let text = editedText();
   if (!text) {
     shown = null;
@@ -114,17 +115,24 @@ function show(): void {
   const differs = redrawn || moved || wasPlaced || anchor !== shown?.anchor || head !== shown.head;
   shown = { itemId, placements, anchor, head };
   if (wasPlaced) revealCaret();
-  if (isComposing || useSheets.getState().mounted > 0) return;
-  if (differs || !hadFocus) {
+  needsCaret ||= differs || !hadFocus;
+  if (takesCaret) placeCaret(text);
+}
+
+function placeCaret(text: EditedText): void {
+  if (needsCaret && !isComposing && useSheets.getState().mounted === 0) {
     element.focus({ preventScroll: true });
     select(text);
   }
+  needsCaret = false;
 }
 
 /** The ref of the element in which the edited item's text belongs. */
 export function housesEditor(home: HTMLElement | null): () => void {
   slot = home;
-  show();
+  // The row needs its text to be measured. The focus waits for the list to put the row in its place.
+  show(false);
+  queueMicrotask(show);
   return () => {
     if (slot !== home) return;
     readSelection();
