@@ -87,10 +87,7 @@ test.describe("with a finger", () => {
     await touch.moveTo(await centreOf(row(page, "c")));
     await row(page, "a").evaluate((element) => {
       const options = { attributeFilter: ["style"] };
-      new MutationObserver(() => Object.assign(window, { shook: true })).observe(
-        element.parentElement,
-        options,
-      );
+      new MutationObserver(() => Object.assign(window, { shook: true })).observe(element, options);
     });
     await touch.up();
     await expect(page.getByText("can't be moved into itself")).toBeVisible();

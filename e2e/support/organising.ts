@@ -48,7 +48,7 @@ export async function centreOf(locator): Promise<Spot> {
 
 /** Gestures arrive with the second script, which sets the list's touch action. */
 export async function gesturesReady(page: Page) {
-  await page.locator('[style*="touch-action: pan-y"] [data-item-id]').first().waitFor();
+  await page.locator('[style*="touch-action: pan-y;"] [data-item-id]').first().waitFor();
 }
 
 /** A real finger: the browser scrolls, cancels and clicks for it as it would on a phone. */

@@ -111,11 +111,11 @@ export class ListController {
     if (!geometry) return;
 
     const { goal } = this;
-    const { rowId, offset } = this.place();
-    let y = (geometry.topOf(rowId) ?? offset) - offset;
+    const place = this.place();
+    let y = geometry.offsetOf(place, goal !== null);
     if (goal?.show) y = geometry[goal.show.how](goal.show.rowId, y);
     // Less than 0 is an overscroll, which is the user's own.
-    if (goal || rowId !== null) y = Math.max(0, y);
+    if (goal || place.rowId !== null) y = Math.max(0, y);
 
     const distance = y - this.y;
     const scroller = this.scroller.current;
@@ -174,10 +174,11 @@ export class ListController {
     }
 
     // The old rows' layout is the best guess at the new, and saves drawing the wrong screenful.
-    const { rowId, offset } = this.goal.place;
     const list = this.list.current;
-    const top = list && new RowGeometry(list, window.rows).topOf(rowId);
-    if (this.laidOut) this.scroller.current?.expect(Math.max(0, (top ?? 0) - offset));
+    if (list && this.laidOut) {
+      const y = new RowGeometry(list, window.rows).offsetOf(this.goal.place, true);
+      this.scroller.current?.expect(Math.max(0, y));
+    }
     return window;
   }
 

@@ -31,9 +31,15 @@ export class RowGeometry {
     return this.list.getWindowSize().height;
   }
 
-  /** From the top of the page; undefined for a row outside the window. */
-  topOf(rowId: ItemId | null): number | undefined {
-    return rowId === null ? 0 : this.bandOf(rowId)?.top;
+  /**
+   * The scroll offset that puts a row at its place. With `keepsInView`, some of it still shows if
+   * it seems too short for that: its height may be a guess, and is measured only when it is drawn.
+   */
+  offsetOf({ rowId, offset }: Place, keepsInView = false): number {
+    if (rowId === null) return -offset;
+    const band = this.bandOf(rowId);
+    if (!band) return 0;
+    return Math.min(band.top - offset, keepsInView ? band.bottom - 1 : Infinity);
   }
 
   /** The rows in view, each with its place. While the title shows, that comes first. */
@@ -52,10 +58,6 @@ export class RowGeometry {
       places.push({ rowId: row.id, offset });
     }
     return places;
-  }
-
-  indexOf(rowId: ItemId | null): number {
-    return this.rows.findIndex(({ id }) => id === rowId);
   }
 
   /** The scroll offset that shows a row: `y` if that does, or else one that puts it in the upper half. */
@@ -80,7 +82,7 @@ export class RowGeometry {
   }
 
   private bandOf(rowId: ItemId) {
-    const index = this.indexOf(rowId);
+    const index = this.rows.findIndex(({ id }) => id === rowId);
     return index < 0 ? undefined : this.band(index);
   }
 
