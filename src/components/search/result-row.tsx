@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 import { DateBadge } from "@/components/dates/date-badge";
 import { Box, Tap } from "@/components/lean/lean";
 import { ItemPath } from "@/components/picker/item-path";
-import { TaskBox } from "@/components/row/task-checkbox";
+import { TaskBox } from "@/components/row/task-box";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
 import { MarkedText } from "./marked-text";
