@@ -8,7 +8,11 @@ export default defineConfig({
     onConsoleLog: (line) => !line.startsWith("No SMTP_URL is set"),
     projects: [
       {
-        test: { name: "client", include: ["packages/{outline,sync}/test/**/*.test.ts"], ...limits },
+        test: {
+          name: "client",
+          include: ["packages/{outline,sync}/test/**/*.test.ts", "test/import-circles.test.ts"],
+          ...limits,
+        },
       },
       {
         test: {
