@@ -34,6 +34,9 @@ const SOURCE_FILES = [
   "babel.config.js",
   "metro.config.js",
 ];
+/** So that the first rows are laid out once, and in their own font. */
+const FONT_PRELOAD =
+  '<link rel="preload" as="font" crossorigin href="/fonts/figtree-latin-wght-normal.woff2">';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -85,7 +88,8 @@ async function build(): Promise<void> {
     },
   );
   const page = join(DRAFT, "index.html");
-  writeFileSync(page, readFileSync(page, "utf8").replace("</style>", `${addFont()}</style>`));
+  const fonts = `${addFont()}</style>${FONT_PRELOAD}`;
+  writeFileSync(page, readFileSync(page, "utf8").replace("</style>", fonts));
   writeServiceWorker(DRAFT, filesIn(DRAFT));
   await Promise.all(filesIn(join(DRAFT, "_expo")).map(precompress));
   rmSync(OUTPUT, { recursive: true, force: true });
