@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { Failure } from "@/components/navigation/failure";
 import { Screen } from "@/components/ui/screen";
+import { useAccountStore } from "@/stores/account-store";
 import { type Deferred, loadDeferred, useDeferred } from "./use-deferred";
 
 export type DeferredName = keyof Deferred["screens"];
@@ -12,7 +13,9 @@ interface DeferredScreenProps {
 /** Shows the screen of its route's name, which is not part of the first script. */
 export function DeferredScreen(props: DeferredScreenProps) {
   const { loaded, failure } = useDeferred(true);
-  if (!loaded)
+  // These screens count on an open account, and a link can lead to one from the early view.
+  const isEarly = useAccountStore((state) => state.earlyOutline !== null);
+  if (!loaded || isEarly)
     return <Screen>{failure ? <Failure cause={failure} onRetry={loadDeferred} /> : null}</Screen>;
   const Content = loaded.screens[
     props.route.name as DeferredName

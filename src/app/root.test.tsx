@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios, { AxiosError } from "axios";
 import * as SecureStore from "expo-secure-store";
 import { ACCOUNT_PATHS } from "@/lib/account-routes";
-import { row, ScriptedServer } from "../../packages/sync/test/support/scripted-server";
+import { row, rows, ScriptedServer } from "../../packages/sync/test/support/scripted-server";
 import { field } from "../../test/support/enriched-field";
 import { loadStyleSheet, styleComponents } from "../../test/support/phone-styles";
 
@@ -34,6 +34,7 @@ require("@/widgets/publish");
 const { startApp } = require("@/core/start");
 const { closeAccount } = require("@/core/open-account");
 const { navigationRef, PAGE_PATHS } = require("@/lib/navigation");
+const { accountStorage } = require("@/lib/storage");
 const { Root } = require("./root");
 
 const email = "ann@example.com";
@@ -159,4 +160,63 @@ test("a zoomed page shows its title, and its sheets open and close", async () =>
     await press("Close");
   }
   expect(screen.getAllByRole("tab")).toHaveLength(4);
+});
+
+describe("a large outline", () => {
+  /** Zooms in, and starts the app again with a store that answers only once released. */
+  async function restartHeld(keep) {
+    server.send({ items: [...ITEMS, ...rows(2000, { parentId: "Beans", sortKey: "a1" })] });
+    await boot(session);
+    await press("Root");
+    await press("Zoom into Garden");
+    await settle();
+    screen.unmount();
+    await closeAccount({ keep });
+
+    const storage = accountStorage(session);
+    const keys = await storage.getAllKeys();
+    let release;
+    jest.spyOn(storage, "getAllKeys").mockReturnValueOnce(
+      new Promise((resolve) => {
+        release = () => resolve(keys);
+      }),
+    );
+    await boot(session);
+    return () => {
+      release();
+      return settle();
+    };
+  }
+  const unheard = { includeHiddenElements: true };
+
+  test("shows its last page before the store is read, and takes a touch only afterwards", async () => {
+    const release = await restartHeld("all");
+    const early = screen.getByText("row-0", unheard);
+    expect(screen.queryByText("row-0")).toBeNull();
+    let guard = early;
+    while (!guard.props.onStartShouldSetResponderCapture || !guard.props["aria-hidden"]) {
+      guard = guard.parent;
+    }
+    const takesTouch = async () => {
+      let isTaken;
+      await act(async () => {
+        isTaken = guard.props.onStartShouldSetResponderCapture();
+      });
+      return isTaken;
+    };
+    expect(await takesTouch()).toBe(true);
+    expect(screen.getByText(/still opening/)).toBeOnTheScreen();
+
+    await release();
+    expect(screen.getByText("row-0") === early).toBe(true);
+    expect(await takesTouch()).toBe(false);
+    await press("Zoom into row-0");
+    expect(screen.getByRole("heading", { name: "row-0" })).toBeOnTheScreen();
+  });
+
+  test.each(["unsent", "nothing"])("shows nothing early once only %s was kept", async (keep) => {
+    const release = await restartHeld(keep);
+    expect(screen.queryByText("row-0", unheard)).toBeNull();
+    await release();
+  });
 });

@@ -7,6 +7,7 @@ import { newId } from "@/lib/ids";
 import { takeLock } from "@/lib/lock";
 import { type AccountAddress, accountStorage, storageName } from "@/lib/storage";
 import { type OpenAccount, type Session, useAccountStore } from "@/stores/account-store";
+import { forgetLastView, keepLastView, showEarlyView } from "./early-view";
 import { keepSyncing } from "./sync-lifecycle";
 import { tellSyncNews } from "./sync-notices";
 
@@ -40,7 +41,7 @@ function openReplica(address: AccountAddress, token?: string, onRefused?: Wanted
 async function leave(phase: "closed" | "opening" | "elsewhere"): Promise<void> {
   const shut = shutOpenAccount;
   shutOpenAccount = null;
-  useAccountStore.setState({ phase, account: null, failure: null, skipsFirstSync: false });
+  useAccountStore.setState({ ...useAccountStore.getInitialState(), phase });
   await shut?.();
 }
 
@@ -48,22 +49,23 @@ async function enter({ session, onRefused }: Wanted): Promise<void> {
   await leave("opening");
   let unlock = () => {};
   try {
+    showEarlyView(session);
     const giveWay = () => inTurn(async () => void (shutOpenAccount && (await leave("elsewhere"))));
     unlock = await takeLock(storageName(session), giveWay);
     const replica = await openReplica(session, session.token, onRefused);
-    const stopFollowing = keepSyncing(replica);
+    const { outline } = replica;
+    const account = { session, replica, outline, tree: outline.tree };
+    const stops = [keepSyncing(replica), keepLastView(account)];
     shutOpenAccount = async () => {
-      stopFollowing();
+      for (const stop of stops) stop();
       await replica.close();
       unlock();
     };
-    const { outline } = replica;
-    const account = { session, replica, outline, tree: outline.tree };
-    useAccountStore.setState({ phase: "open", account });
+    useAccountStore.setState({ phase: "open", account, earlyOutline: null });
     tellSyncNews(replica);
   } catch (error) {
     unlock();
-    useAccountStore.setState({ phase: "failed", failure: error as Error });
+    useAccountStore.setState({ phase: "failed", earlyOutline: null, failure: error as Error });
   }
 }
 
@@ -93,7 +95,10 @@ export function closeAccount({ keep }: { keep: "all" | "unsent" | "nothing" }): 
     wanted = null;
     await leave("closed");
     if (!session || keep === "all") return;
-    await whileLocked(session, () => DeviceStore.clear(accountStorage(session), keep, newId));
+    await whileLocked(session, () => {
+      forgetLastView(session);
+      return DeviceStore.clear(accountStorage(session), keep, newId);
+    });
   });
 }
 

@@ -128,18 +128,26 @@ function isFilled(): boolean {
   return useAccountStore.getState().account?.replica.status.filled ?? false;
 }
 
+/** The page and place at which an account opens: what the address asks for, or else its last. */
+export function startingVisit(memory: ZoomMemory) {
+  const asked = destinationOf(trail.current().path);
+  const last = memory.latest;
+  const isOnOutline = asked?.screen === "Outline";
+  const isAsked = isOnOutline && (asked.zoomId !== null || !reopensLast);
+  const zoomId = isAsked ? asked.zoomId : (last?.zoomId ?? null);
+  const visit = memory.at(trail.current().key) ?? (last?.zoomId === zoomId ? last : undefined);
+  return { zoomId, place: visit?.place, isOnOutline };
+}
+
 function enter({ session, tree, replica }: OpenAccount): () => void {
   const memory = new ZoomMemory(session.userId);
   open = { tree, memory };
 
-  const asked = destinationOf(trail.current().path);
-  const last = memory.latest;
-  const isAsked = asked?.screen === "Outline" && (asked.zoomId !== null || !reopensLast);
-  const zoomId = isAsked ? asked.zoomId : (last?.zoomId ?? null);
-  if (asked?.screen === "Outline" && asked.zoomId !== zoomId) trail.replace(zoomPath(zoomId));
-  const visit = memory.at(trail.current().key) ?? (last?.zoomId === zoomId ? last : undefined);
+  const { zoomId, place, isOnOutline } = startingVisit(memory);
+  if (isOnOutline && trail.current().path !== zoomPath(zoomId)) trail.replace(zoomPath(zoomId));
   useZoom.setState({ recentIds: memory.storedRecentIds });
-  arrive(zoomId, { direction: "none", place: visit?.place });
+  // A list that is there already shows the early view, which the user may have scrolled.
+  arrive(zoomId, { direction: "none", place: useZoom.getState().viewport?.place() ?? place });
 
   const stopTree = tree.subscribe(({ structural }) => structural && followTree());
   const stopStatus = replica.subscribe(followTree);
@@ -157,7 +165,7 @@ export function forgetRequestedZoom(): void {
   reopensLast = true;
 }
 
-/** Gives each account that opens the zoom that the address asks for, or else its last one. */
+/** Gives each account that opens its starting visit. */
 export function followAccounts(): void {
   const enterIfOpen = (account: OpenAccount | null) => (account ? enter(account) : undefined);
   let leave = enterIfOpen(useAccountStore.getState().account);

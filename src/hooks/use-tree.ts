@@ -2,13 +2,13 @@ import type { Item, ItemId } from "@nested-list-notes/outline/model";
 import { Outline } from "@nested-list-notes/outline/outline";
 import type { Tree } from "@nested-list-notes/outline/tree";
 import { useSyncExternalStore } from "react";
-import { useAccountStore } from "@/stores/account-store";
+import { shownOutline, useAccountStore } from "@/stores/account-store";
 
 /** What a screen reads for the moment between the account's closing and its own unmounting. */
 const EMPTY = new Outline();
 
 function useOpenOutline(): Outline {
-  return useAccountStore((state) => state.account?.outline ?? EMPTY);
+  return useAccountStore((state) => shownOutline(state) ?? EMPTY);
 }
 
 /**

@@ -22,6 +22,8 @@ interface AccountState {
   phase: "closed" | "opening" | "open" | "elsewhere" | "failed";
   /** Set while the phase is "open". */
   account: OpenAccount | null;
+  /** While a large outline is opening: just enough of it to draw its last page. It is never edited. */
+  earlyOutline: Outline | null;
   /** Set while the phase is "failed". */
   failure: Error | null;
   /** The user chose to write before this device has pulled the outline. */
@@ -31,6 +33,12 @@ interface AccountState {
 export const useAccountStore = create<AccountState>(() => ({
   phase: "closed",
   account: null,
+  earlyOutline: null,
   failure: null,
   skipsFirstSync: false,
 }));
+
+/** What the screens draw. */
+export function shownOutline({ account, earlyOutline }: AccountState): Outline | null {
+  return account?.outline ?? earlyOutline;
+}

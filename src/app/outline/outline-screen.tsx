@@ -15,13 +15,13 @@ import { zoomTo } from "@/core/zoom";
 import { saveVisit } from "@/core/zoom-visits";
 import { usePageTitle } from "@/hooks/use-page-title";
 import type { TabParams } from "@/lib/navigation";
-import { useAccountStore } from "@/stores/account-store";
+import { shownOutline, useAccountStore } from "@/stores/account-store";
 
 /** `max-w-page` */
 const PAGE_WIDTH = 760;
 
 export function OutlineScreen({ navigation }: BottomTabScreenProps<TabParams, "Outline">) {
-  const tree = useAccountStore((state) => state.account?.tree);
+  const tree = useAccountStore((state) => shownOutline(state)?.tree);
   const isFocused = useIsFocused();
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type { Row } from "@nested-list-notes/outline/visible-rows";
 import { Gesture, type PanGesture, PointerType } from "react-native-gesture-handler";
 import { BULLET_WIDTH } from "@/components/row/row-metrics";
+import { refusesInput } from "@/core/early-view";
 import { useEditing } from "@/stores/editing-store";
 import { Drag } from "./drag";
 import { type Point, rowAt, type Surface } from "./surface";
@@ -84,7 +85,7 @@ export class RowGestures {
         row = rowAt(this.surface(), y);
       })
       .onStart((event) => {
-        if (!row || this.held) return;
+        if (!row || this.held || refusesInput()) return;
         const motion = start(row, origin, event.pointerType === PointerType.MOUSE);
         if (!motion) return;
         this.held = { by: pan, motion };

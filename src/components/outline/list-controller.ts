@@ -59,14 +59,16 @@ export class ListController {
 
   /** Follows the zoom and `tree` until the returned function is called. The place outlives a tree. */
   start(tree: Tree): () => void {
-    const isStale = tree !== this.tree || tree.structureVersion !== this.builtAt;
+    const isNewTree = tree !== this.tree;
     this.tree = tree;
     const follow = () => useZoom.getState().arrival !== this.page.arrival && this.show(this.open());
     const stopZoom = useZoom.subscribe(follow);
     const stopTree = this.tree.subscribe(({ structural }) => structural && this.rebuild());
     useZoom.setState({ viewport: this });
-    if (useZoom.getState().arrival !== this.page.arrival) follow();
-    else if (isStale) this.rebuild();
+    // With as many rows above it as before, each row keeps its cell, where a touch may be waiting.
+    if (isNewTree) this.show(this.open(this.rowsAbove(this.place())));
+    else if (useZoom.getState().arrival !== this.page.arrival) follow();
+    else if (tree.structureVersion !== this.builtAt) this.rebuild();
     return () => {
       stopZoom();
       stopTree();
@@ -149,21 +151,25 @@ export class ListController {
     this.inView = this.geometry()?.placesAt(this.y) ?? this.inView;
   }
 
-  private open(): Page {
+  private open(above = REACH): Page {
     const { zoomId, arrival } = useZoom.getState();
     const { place = TOP, markId } = arrival;
     const rowId = place.rowId && (rowFor(this.tree, zoomId, place.rowId)?.id ?? null);
-    const window = this.windowFor(zoomId, {
-      place: place.rowId && !rowId ? TOP : { ...place, rowId },
-      show: markId === undefined ? undefined : { rowId: markId, how: "offsetShowing" },
-    });
+    const window = this.windowFor(
+      zoomId,
+      {
+        place: place.rowId && !rowId ? TOP : { ...place, rowId },
+        show: markId === undefined ? undefined : { rowId: markId, how: "offsetShowing" },
+      },
+      above,
+    );
     return { ...window, zoomId, arrival };
   }
 
   /** Sets the goal, and gives the rows around it. */
-  private windowFor(zoomId: ParentId, goal: Goal): RowWindow {
+  private windowFor(zoomId: ParentId, goal: Goal, above = REACH): RowWindow {
     const around = (aroundId: ItemId | null) =>
-      rowWindow(this.tree, zoomId, { aroundId, above: REACH, below: REACH });
+      rowWindow(this.tree, zoomId, { aroundId, above, below: REACH });
     let window = around(goal.place.rowId);
     this.goal = goal;
     const shownId = goal.show?.rowId;
@@ -218,10 +224,7 @@ export class ListController {
   private grow(): void {
     const { rows, moreAbove, moreBelow } = this.page;
     const place = this.place();
-    const above = Math.max(
-      0,
-      rows.findIndex(({ id }) => id === place.rowId),
-    );
+    const above = this.rowsAbove(place);
     const below = rows.length - 1 - above;
     const growsUp = moreAbove && above < MARGIN;
     const growsDown = moreBelow && below < MARGIN;
@@ -230,6 +233,13 @@ export class ListController {
       above: growsUp ? above + rows.length : above,
       below: growsDown ? below + rows.length : below,
     });
+  }
+
+  private rowsAbove({ rowId }: Place): number {
+    return Math.max(
+      0,
+      this.page.rows.findIndex(({ id }) => id === rowId),
+    );
   }
 
   private resize(place: Place, reach: { above: number; below: number; firstId?: ItemId }): void {

@@ -10,6 +10,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { reopenAccount } from "@/core/open-account";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useAccountStore } from "@/stores/account-store";
+import { EarlyGuard } from "./early-guard";
 import { FirstSync } from "./first-sync";
 
 const UNNOTICED_MS = 300;
@@ -61,11 +62,14 @@ function NotOpen() {
   );
 }
 
-/** Shows its children only while an account is open, so that they can count on one. */
+/** Shows its children only while an account is open, or its early view stands in for it. */
 export function AccountGate({ children }: ChildrenProps) {
   const isFilled = useSyncStatus((status) => status.filled);
   const skipsFirstSync = useAccountStore((state) => state.skipsFirstSync);
-  if (isFilled || (isFilled === false && skipsFirstSync)) return children;
+  const isEarly = useAccountStore((state) => state.earlyOutline !== null);
+  if (isEarly || isFilled || (isFilled === false && skipsFirstSync)) {
+    return <EarlyGuard isEarly={isEarly}>{children}</EarlyGuard>;
+  }
   return (
     <Screen>
       <NotOpen />

@@ -9,8 +9,7 @@ import { SYNC_LOOKS } from "./sync-looks";
 /** A quiet cloud while all is well, so that typing moves nothing; it gains a word when all is not. */
 export function SyncIndicator() {
   const { t } = useLingui();
-  const state = useSyncStatus((status) => status.state);
-  if (!state) return null;
+  const state = useSyncStatus((status) => status.state) ?? "syncing";
   const { icon, name, label } = SYNC_LOOKS[state];
   const isError = state === "error";
   return (

@@ -4,6 +4,7 @@ import { useAccountStore } from "@/stores/account-store";
 import { useEditing } from "@/stores/editing-store";
 import { isSheetOpen } from "@/stores/sheet-store";
 import { useZoom } from "@/stores/zoom-store";
+import { refusesInput } from "../early-view";
 import { commands } from "./table";
 
 const MODIFIERS = ["mod", "shift", "alt"] as const;
@@ -26,6 +27,7 @@ export function activeShortcuts(isEditing: boolean): Shortcut[] {
 /** Runs the command that `press` stands for, on the edited, the focused or the zoomed item. */
 export function runShortcut(press: KeyPress): boolean {
   const command = commands.find(({ shortcut }) => shortcut && isSameKey(shortcut, press));
+  if (command && applies(press, false) && refusesInput()) return true;
   if (!command || isSheetOpen() || !useAccountStore.getState().account) return false;
 
   const isOnOutline =

@@ -10,6 +10,8 @@ export interface Storage {
 const VALUE_CHARS = 300_000;
 /** SQLite takes at most 999 parameters in a statement. */
 const KEYS_PER_CALL = 800;
+/** A phone copies each reply whole on its way from SQLite. */
+const KEYS_PER_READ = 32;
 
 /** A value is missing or unreadable, as opposed to the storage itself failing. */
 export class DamagedStoreError extends Error {}
@@ -44,22 +46,22 @@ export async function removeAll(storage: Storage, keys: readonly string[]): Prom
   for (const slice of slices(keys, KEYS_PER_CALL)) await storage.removeMany(slice);
 }
 
-/** Reads `keys` a few at a time, fetching the next few while the caller parses the last. */
+/**
+ * Reads all of `keys` before it hands over the first. Parsing is then one task, so a tap during it
+ * waits for the whole outline.
+ */
 export async function readEach(
   storage: Storage,
   keys: readonly string[],
   take: (value: string | null, index: number) => void,
 ): Promise<void> {
-  const batches = [...slices(keys, 32)];
+  const batches = [...slices(keys, KEYS_PER_READ)];
+  const values = await Promise.all(batches.map((batch) => storage.getMany(batch)));
   let index = 0;
-  let reading = batches[0] && storage.getMany(batches[0]);
-  for (const [number, batch] of batches.entries()) {
-    const values = await reading;
-    const next = batches[number + 1];
-    reading = next && storage.getMany(next);
-    // If `take` throws, nobody is left to await it.
-    reading?.catch(() => {});
-    for (const key of batch) take(values?.[key] ?? null, index++);
+  for (const batch of batches) {
+    // Taken off the list, so that what has been parsed can be freed.
+    const read = values.shift();
+    for (const key of batch) take(read?.[key] ?? null, index++);
   }
 }
 
