@@ -166,9 +166,9 @@ let stopListening: (() => void) | undefined;
 
 function onReady(): void {
   stopListening?.();
-  stopListening = trail.listen({ onLink, onBack });
   seen = navigatorsNow();
   showStep();
+  stopListening = trail.listen({ onLink, onBack });
 }
 
 trail.onWalk(onWalk);

@@ -1,5 +1,5 @@
 import { Emitter } from "@nested-list-notes/outline/emitter";
-import { addEventListener, getLinkingURL } from "expo-linking";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { BackHandler } from "react-native";
 import { newId } from "./ids";
 import type { TrailDirection, TrailStep } from "./trail-step";
@@ -11,7 +11,14 @@ function pathOfLink(url: string): string {
   return `/${url.replace(/^(https?:\/\/[^/]*|[\w+.-]+:)\/*/, "").replace(/[?#].*/, "")}`;
 }
 
-let steps: TrailStep[] = [{ key: newId(), path: pathOfLink(getLinkingURL() ?? "") }];
+/** The path of a link that the system has received and the app has not yet followed. */
+function takeLink(): string | undefined {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url === null ? undefined : pathOfLink(url);
+}
+
+let steps: TrailStep[] = [{ key: newId(), path: takeLink() ?? "/" }];
 let index = 0;
 const walks = new Emitter<TrailDirection>();
 
@@ -43,7 +50,13 @@ export const trail = {
 
   /** Links that are opened while the app runs, and Android's back button. */
   listen({ onLink, onBack }: { onLink(path: string): void; onBack(): boolean }): () => void {
-    const links = addEventListener("url", ({ url }) => onLink(pathOfLink(url)));
+    // Android sends no event for a link that starts a new activity in a process that lived on.
+    const waiting = takeLink();
+    if (waiting) onLink(waiting);
+    const links = addEventListener("url", ({ url }) => {
+      clearInitialURL();
+      onLink(pathOfLink(url));
+    });
     const back = BackHandler.addEventListener("hardwareBackPress", onBack);
     return () => {
       links.remove();

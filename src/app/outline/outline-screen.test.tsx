@@ -10,7 +10,8 @@ import { Navigator } from "../navigator";
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
-  getLinkingURL: () => "nestedlistnotes://item/Peas",
+  getLinkingURL: jest.fn(() => null).mockReturnValueOnce("nestedlistnotes://item/Peas"),
+  clearInitialURL() {},
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 
@@ -88,14 +89,18 @@ function swipe(fromX, toX) {
   });
 }
 
-// The history lasts as long as the app, so this is one walk from its start.
-test("links, the back button and the edge swipe lead through zooms and tabs", async () => {
+async function startActivity() {
   render(
     <I18nProvider i18n={i18n}>
       <Navigator />
     </I18nProvider>,
   );
   await act(async () => {});
+}
+
+// The history lasts as long as the app, so this is one walk from its start.
+test("links, the back button and the edge swipe lead through zooms and tabs", async () => {
+  await startActivity();
   await screen.findByLabelText("E-mail");
   await act(signIn);
   expectTitle("Peas");
@@ -132,4 +137,10 @@ test("links, the back button and the edge swipe lead through zooms and tabs", as
   expect(screen.getByLabelText("E-mail")).toBeTruthy();
   await act(signIn);
   expectTitle("Beds");
+
+  // Android may start a new activity for a widget's link, and keep the running script.
+  screen.unmount();
+  Linking.getLinkingURL.mockReturnValueOnce("nestedlistnotes://item/Garden");
+  await startActivity();
+  expectTitle("Garden");
 });

@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
-import { Fragment, useState } from "react";
+import { Fragment, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
 import { Tap, Words } from "@/components/lean/lean";
@@ -18,9 +18,8 @@ import {
   readinessToShrink,
   SEPARATOR_WIDTH,
 } from "./fit-crumbs";
+import { depthReader, nearestLevels } from "./read-path";
 
-/** More than the widest page holds. */
-const MOST_CRUMBS = 10;
 const PRESSABLE = "h-11 justify-center rounded-md hover:bg-muted active:bg-muted";
 
 interface BreadcrumbProps {
@@ -32,12 +31,24 @@ interface BreadcrumbProps {
 export function Breadcrumb({ likelyWidth }: BreadcrumbProps) {
   const { t } = useLingui();
   const [width, setWidth] = useState(likelyWidth);
+  return (
+    <View
+      role="navigation"
+      aria-label={t`Breadcrumb`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      className="min-w-0 flex-1 flex-row items-center overflow-hidden"
+    >
+      <Crumbs width={width} />
+    </View>
+  );
+}
+
+function Crumbs({ width }: { width: number }) {
+  const { t } = useLingui();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const zoomId = useZoom((state) => state.zoomId);
-  const depth = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.pathTo(zoomId).length : 0));
-  const nearest = useTree(
-    useShallow((tree) => (depth > 0 ? tree.pathTo(zoomId).slice(-MOST_CRUMBS) : [])),
-  );
+  const depth = useTree(useMemo(() => depthReader(zoomId), [zoomId]));
+  const nearest = useTree(useShallow((tree) => nearestLevels(tree, zoomId)));
   const labels = useTree(useShallow((tree) => nearest.map((item) => itemLabel(tree, item))));
 
   const rootWidth = leastWidth(t`Root`, fontScale);
@@ -47,12 +58,7 @@ export function Breadcrumb({ likelyWidth }: BreadcrumbProps) {
   const first = nearest.length - count;
 
   return (
-    <View
-      role="navigation"
-      aria-label={t`Breadcrumb`}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      className="min-w-0 flex-1 flex-row items-center overflow-hidden"
-    >
+    <>
       <Crumb id={null} label={t`Root`} minWidth={rootWidth} current={zoomId === null} />
       {hidden > 0 ? (
         <>
@@ -77,7 +83,7 @@ export function Breadcrumb({ likelyWidth }: BreadcrumbProps) {
           />
         </Fragment>
       ))}
-    </View>
+    </>
   );
 }
 

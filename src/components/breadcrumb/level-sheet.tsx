@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { useShallow } from "zustand/shallow";
-import { itemLabel } from "@/core/item-label";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 import type { SheetProps } from "@/stores/sheet-store";
 import { useZoom } from "@/stores/zoom-store";
@@ -12,10 +12,7 @@ export function LevelSheet({ parentId, onClose }: SheetProps<"level">) {
   const zoomId = useZoom((state) => state.zoomId);
   const ids = useTree(useShallow((tree) => tree.childrenOf(parentId).map(({ item }) => item.id)));
   const onPath = useTree((tree) => tree.pathTo(zoomId).find((item) => item.parentId === parentId));
-  const parent = useTree((tree) => {
-    const item = parentId === null ? undefined : tree.get(parentId);
-    return item ? itemLabel(tree, item) : t`Root`;
-  });
+  const parent = useItemLabel(parentId);
   return (
     <ZoomListSheet
       title={t`In ${parent}`}

@@ -7,10 +7,9 @@ import { ChoiceRow } from "@/components/picker/choice-row";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { itemLabel } from "@/core/item-label";
 import { currentAccount } from "@/core/open-account";
 import { zoomTo } from "@/core/zoom";
-import { useTree } from "@/hooks/use-tree";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { EvenList } from "./even-list";
 
 /** Up to this many rows, the sheet is only as tall as they are. */
@@ -101,17 +100,13 @@ interface ZoomRowProps extends ZoomChoice {
 }
 
 function ZoomRow({ id, level, current, onClose }: ZoomRowProps) {
-  const { t } = useLingui();
-  const label = useTree((tree) => {
-    const item = id === null ? undefined : tree.get(id);
-    return item ? itemLabel(tree, item) : t`Root`;
-  });
+  const label = useItemLabel(id);
   return (
     <ChoiceRow
       current={current}
       leading={
         level === undefined ? null : (
-          <View aria-hidden className="h-8 min-w-8 justify-center rounded-md bg-muted px-1.5">
+          <View aria-hidden className="min-h-8 min-w-8 justify-center rounded-md bg-muted px-1.5">
             <Text variant="caption" tone="muted" className="text-center font-semibold">
               {level}
             </Text>

@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { View } from "react-native";
+import { type Ref, useEffect } from "react";
 import type { GestureFrameProps } from "./gesture-frame";
 import { useMountedSurface } from "./surface";
 
@@ -14,8 +13,8 @@ export function GestureFrame({ frame, surface, children }: GestureFrameProps) {
   }, [surface]);
 
   return (
-    <View ref={frame} className="flex-1">
+    <div ref={frame as Ref<HTMLDivElement>} className="relative flex min-h-0 flex-1 flex-col">
       {children}
-    </View>
+    </div>
   );
 }

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import type { ParentId } from "@nested-list-notes/outline/model";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
@@ -17,8 +16,8 @@ import { useZoom } from "@/stores/zoom-store";
 /** The + and the steps to the siblings, under the thumb. The toolbar takes their place while typing. */
 export function FloatingButtons() {
   const { t } = useLingui();
-  const zoomId = useZoom((state) => state.zoomId);
   const isEditing = useEditing((state) => state.itemId !== null);
+  const zoomId = useZoom((state) => state.zoomId);
   const exists = useTree((tree) => zoomId === null || tree.isLive(zoomId));
   if (isEditing || !exists) return null;
   return (
@@ -26,7 +25,7 @@ export function FloatingButtons() {
       style={styles.passThrough}
       className="absolute right-4 bottom-4 flex-row items-center gap-3"
     >
-      <SiblingSteps zoomId={zoomId} />
+      <SiblingSteps />
       <Pressable
         role="button"
         aria-label={t`Add item`}
@@ -39,12 +38,9 @@ export function FloatingButtons() {
   );
 }
 
-interface SiblingStepsProps {
-  zoomId: ParentId;
-}
-
-function SiblingSteps({ zoomId }: SiblingStepsProps) {
+function SiblingSteps() {
   const { t } = useLingui();
+  const zoomId = useZoom((state) => state.zoomId);
   const { position, count } = useTree(
     useShallow((tree) => {
       const item = zoomId === null ? undefined : tree.get(zoomId);

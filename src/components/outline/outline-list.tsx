@@ -73,7 +73,7 @@ export function OutlineList({ tree, width }: OutlineListProps) {
             if (!isOwn && controller.onScroll(nativeEvent.contentOffset.y)) setScrolledIn(arrival);
           }}
           onCommitLayoutEffect={() => controller.onLayout(rows)}
-          ListHeaderComponent={<PageTitle zoomId={zoomId} />}
+          ListHeaderComponent={<PageTitle />}
           ListEmptyComponent={<EmptyPage zoomId={zoomId} />}
         />
       </OutlineGestures>

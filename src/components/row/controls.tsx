@@ -1,4 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { Linking, Text, View } from "react-native";
+import { showToast } from "@/lib/toast";
 import type {
   InlineButtonProps,
   InlineLinkProps,
@@ -28,9 +30,15 @@ export function RowFrame({ className, indentLevel, shift, children }: RowFramePr
   );
 }
 
+function openLink(href: string): void {
+  Linking.openURL(href).catch(() =>
+    showToast({ text: t`No app on this device opens that link.`, tone: "error" }),
+  );
+}
+
 export function InlineLink({ className, href, children }: InlineLinkProps) {
   return (
-    <Text role="link" className={className} onPress={() => Linking.openURL(href)}>
+    <Text role="link" className={className} onPress={() => openLink(href)}>
       {children}
     </Text>
   );

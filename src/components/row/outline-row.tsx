@@ -10,7 +10,7 @@ import { hasMouse } from "@/lib/pointer";
 import { useDrag } from "@/stores/drag-store";
 import { RowFrame } from "./controls";
 import { Bullet, Chevron, RowMenu } from "./row-buttons";
-import { RowNotes } from "./row-notes";
+import { hasNotes, RowNotes } from "./row-notes";
 import { TaskCheckbox } from "./task-checkbox";
 
 /** Says how deep a row is once the screen has no room to indent it further. */
@@ -68,9 +68,9 @@ export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
       {hasMouse ? chevron : null}
       <Bullet itemId={itemId} text={text} folded={folded} />
       {item.kind === "task" ? <TaskCheckbox item={item} text={text} /> : null}
-      <Box className="min-w-0 flex-1">
+      <Box className="min-w-0 flex-1 web:block">
         <EditableText item={item} variant="row" level={level} expanded={expanded} />
-        <RowNotes item={item} backlinks={backlinks} />
+        {hasNotes(item, backlinks) ? <RowNotes item={item} backlinks={backlinks} /> : null}
       </Box>
       {hasMouse ? null : chevron}
       <RowMenu itemId={itemId} text={text} />

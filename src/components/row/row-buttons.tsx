@@ -6,7 +6,7 @@ import { perform } from "@/core/edits";
 import { zoomTo } from "@/core/zoom";
 import { hasMouse } from "@/lib/pointer";
 import { openSheet } from "@/stores/sheet-store";
-import { BULLET_WIDTH, CHEVRON_WIDTH, ROW_HEIGHT } from "./row-metrics";
+import { BULLET_WIDTH, CHEVRON_WIDTH, MENU_WIDTH, ROW_HEIGHT } from "./row-metrics";
 
 /** For a button's picture. Left out rather than transparent, so that the browser lays out less. */
 const ON_HOVER = hasMouse
@@ -65,7 +65,7 @@ export function RowMenu({ itemId, text }: ButtonProps) {
     <Tap
       label={t`Details of ${text}`}
       className="items-center justify-center gap-0.5 rounded-lg hover:bg-muted active:bg-muted"
-      style={{ width: 32, height: ROW_HEIGHT }}
+      style={{ width: MENU_WIDTH, height: ROW_HEIGHT }}
       onPress={() => openSheet({ name: "details", itemId })}
     >
       <Box className={DOT} />

@@ -4,11 +4,13 @@ import { hasMouse } from "@/lib/pointer";
 export const ROW_HEIGHT = hasMouse ? 32 : 44;
 export const BULLET_WIDTH = hasMouse ? 28 : 44;
 export const CHEVRON_WIDTH = hasMouse ? 24 : 44;
+export const CHECKBOX_WIDTH = hasMouse ? 28 : 44;
+export const MENU_WIDTH = hasMouse ? 32 : 44;
 
 const GUTTER = hasMouse ? 28 : 4;
 export const INDENT_STEP = hasMouse ? 32 : 22;
 /** What the deepest row keeps for its bullet, its text and its buttons. */
-const LEAST_ROW_WIDTH = hasMouse ? 340 : 270;
+const LEAST_ROW_WIDTH = hasMouse ? 340 : 280;
 
 /** The left edge of the bullet's target. */
 export function indentOf(level: number): number {

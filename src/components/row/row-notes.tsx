@@ -6,6 +6,10 @@ import { Box, Tap, Words } from "@/components/lean/lean";
 import { Icon } from "@/components/ui/icon";
 import { openSheet } from "@/stores/sheet-store";
 
+export function hasNotes(item: Item, backlinks = 0): boolean {
+  return hasDates(item) || item.conflictCopy || backlinks > 0;
+}
+
 interface RowNotesProps {
   item: Item;
   backlinks?: number;
@@ -13,8 +17,6 @@ interface RowNotesProps {
 
 /** The line under an item's text. Most items have none. */
 export function RowNotes({ item, backlinks = 0 }: RowNotesProps) {
-  if (!hasDates(item) && !item.conflictCopy && backlinks === 0) return null;
-
   return (
     <Box className="flex-row flex-wrap items-center gap-x-1.5 pb-1.5">
       {item.conflictCopy ? (

@@ -2,8 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { Item } from "@nested-list-notes/outline/model";
 import { Tap } from "@/components/lean/lean";
 import { toggleTask } from "@/core/tasks";
-import { hasMouse } from "@/lib/pointer";
-import { ROW_HEIGHT } from "./row-metrics";
+import { CHECKBOX_WIDTH, ROW_HEIGHT } from "./row-metrics";
 import { TaskBox } from "./task-box";
 
 interface TaskCheckboxProps {
@@ -17,7 +16,7 @@ export function TaskCheckbox({ item, text }: TaskCheckboxProps) {
       label={t`Done: ${text}`}
       checked={item.done}
       className="items-center justify-center rounded-lg pr-2 active:opacity-60"
-      style={{ width: hasMouse ? 28 : 36, height: ROW_HEIGHT }}
+      style={{ width: CHECKBOX_WIDTH, height: ROW_HEIGHT }}
       onPress={() => toggleTask(item.id)}
     >
       <TaskBox done={item.done} />

@@ -13,7 +13,8 @@ import { MENTION } from "./field-text";
 import { useSlot } from "./slot-store";
 
 const TYPE = {
-  row: { fontSize: 16, lineHeight: 24 },
+  // On Android the field keeps the title's weight unless it is given another.
+  row: { fontSize: 16, lineHeight: 24, fontWeight: "400" },
   title: { fontSize: 24, lineHeight: 32, fontWeight: "600" },
 } as const;
 const INDICATORS = [MENTION];
