@@ -20,7 +20,7 @@ export function ChoiceRow({ active, current, leading, onPress, children }: Choic
       role="button"
       aria-current={current || active}
       onPress={onPress}
-      className={`mx-2 min-h-12 flex-row items-center gap-3 rounded-lg px-3 py-1.5 hover:bg-muted active:bg-muted ${active ? "bg-muted" : ""}`}
+      className={`mx-2 min-h-12 flex-row items-center gap-3 rounded-lg px-3 py-1.5 web:text-start hover:bg-muted active:bg-muted ${active ? "bg-muted" : ""}`}
     >
       {leading}
       <View className="min-w-0 flex-1">{children}</View>

@@ -26,7 +26,7 @@ export function ResultRow({ item, query }: ResultRowProps) {
     <Tap
       testID="result"
       onPress={open}
-      className="w-full max-w-page flex-row gap-2 web:mx-auto self-center rounded-lg px-4 py-2 hover:bg-card active:bg-card"
+      className="w-full max-w-page flex-row gap-2 self-center rounded-lg px-4 py-2 hover:bg-card active:bg-card"
     >
       <Box className="h-6 w-5 items-center justify-center">
         {item.kind === "task" ? (
