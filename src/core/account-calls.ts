@@ -6,8 +6,9 @@ import { addNetworkStateListener } from "expo-network";
 import { createHttp } from "@/lib/http";
 import { readPreference, writePreference } from "@/lib/preferences";
 import { queryClient } from "@/lib/query-client";
-import { type Session, useAccountStore } from "@/stores/account-store";
+import type { Session } from "@/stores/account-store";
 import { useSession } from "@/stores/session-store";
+import { whileAccountOpen } from "./follow-account";
 import {
   ACCOUNT_CACHE,
   endLeftTokens,
@@ -104,21 +105,14 @@ export function keepAccountFresh(): () => void {
     void queryClient
       .cancelQueries(accountQuery)
       .then(() => queryClient.prefetchQuery(accountQuery));
-  let stopFollowing: (() => void) | undefined;
-  function follow() {
-    stopFollowing?.();
-    stopFollowing = useAccountStore.getState().account?.replica.onUser(refresh);
-    if (stopFollowing) refresh();
-  }
-  follow();
+  const stopFollowing = whileAccountOpen(({ replica }) => {
+    refresh();
+    return replica.onUser(refresh);
+  });
   queryClient.mount();
   const network = addNetworkStateListener(({ isConnected }) => isConnected && void endLeftTokens());
-  const stopWatching = useAccountStore.subscribe(
-    (now, before) => now.account !== before.account && follow(),
-  );
   return () => {
-    stopWatching();
-    stopFollowing?.();
+    stopFollowing();
     network.remove();
     queryClient.unmount();
   };

@@ -11,6 +11,7 @@ import { useSession } from "@/stores/session-store";
 import { closeSheet } from "@/stores/sheet-store";
 import { useTheme } from "@/stores/theme-store";
 import { publishWidgets } from "@/widgets/publish";
+import { whileAccountOpen } from "./follow-account";
 import { itemLabel } from "./item-label";
 import { checkPermission } from "./reminder-permission";
 import { widgetTimeline } from "./widget-timeline";
@@ -75,7 +76,6 @@ export function refreshGlances(): Promise<void> {
 /** Keeps them in line from now on. Returns the way to stop. */
 export function startGlances(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let leaveTree: (() => void) | undefined;
 
   function refreshNow() {
     clearTimeout(timer);
@@ -85,16 +85,12 @@ export function startGlances(): () => void {
     clearTimeout(timer);
     timer = setTimeout(refreshGlances, QUIET);
   }
-  function followAccount() {
-    leaveTree?.();
-    leaveTree = useAccountStore.getState().account?.tree.subscribe(refreshOnceQuiet);
-    refreshNow();
-  }
 
   // Going to the background can't wait for quiet, and coming back can bring a new zone or permission.
   const appState = AppState.addEventListener("change", refreshNow);
   const stops = [
-    useAccountStore.subscribe(followAccount),
+    whileAccountOpen(({ tree }) => tree.subscribe(refreshOnceQuiet)),
+    useAccountStore.subscribe(refreshNow),
     useSession.subscribe(refreshNow),
     useTheme.subscribe(refreshOnceQuiet),
     useGlances.subscribe((now, before) => {
@@ -105,10 +101,10 @@ export function startGlances(): () => void {
       zoomTo(itemId);
     }),
   ];
-  followAccount();
+  refreshNow();
 
   return () => {
-    for (const stop of [...stops, leaveTree, cancelAlarm]) stop?.();
+    for (const stop of [...stops, cancelAlarm]) stop();
     appState.remove();
     clearTimeout(timer);
   };

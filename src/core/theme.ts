@@ -1,17 +1,15 @@
 import type { Theme } from "@nested-list-notes/outline/model";
-import { useAccountStore } from "@/stores/account-store";
 import { showTheme, useTheme } from "@/stores/theme-store";
+import { whileAccountOpen } from "./follow-account";
 import { currentAccount } from "./open-account";
 
 /** Shows the device's last theme at once, and from then on the open account's. */
 export function followTheme(): void {
   showTheme(useTheme.getState().theme);
-  let stop: (() => void) | undefined;
-  useAccountStore.subscribe(({ account }) => {
-    stop?.();
-    const show = () => account?.outline.themeChoice && showTheme(account.outline.themeChoice.theme);
-    stop = account?.outline.subscribe(show);
+  whileAccountOpen(({ outline }) => {
+    const show = () => outline.themeChoice && showTheme(outline.themeChoice.theme);
     show();
+    return outline.subscribe(show);
   });
 }
 

@@ -14,7 +14,7 @@ import type { WidgetEnvironment } from "expo-widgets";
 import type { WIDGET_COLORS, WidgetView } from "./widget-data";
 
 /** Both are missing while WidgetKit shows its placeholder. */
-export interface IosWidgetProps {
+interface IosWidgetProps {
   view?: WidgetView;
   colors?: typeof WIDGET_COLORS;
 }
