@@ -3,6 +3,7 @@ import type { Account, Proof, Provider, SignedInDevice } from "@nested-list-note
 import { queryOptions } from "@tanstack/react-query";
 import type { Method } from "axios";
 import { addNetworkStateListener } from "expo-network";
+import { discardSavedFile } from "@/lib/files";
 import { createHttp } from "@/lib/http";
 import { readPreference, writePreference } from "@/lib/preferences";
 import { queryClient } from "@/lib/query-client";
@@ -20,7 +21,9 @@ import { askProvider } from "./sign-in";
 
 // The next account on this device must see nothing of the last one.
 useSession.subscribe((now, before) => {
-  if (before.session && now.session?.token !== before.session.token) queryClient.clear();
+  if (now.session?.token === before.session?.token) return;
+  if (before.session) queryClient.clear();
+  discardSavedFile();
 });
 
 function currentSession(): Session {

@@ -1,12 +1,22 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { PickedFile } from "./picked-file";
 
+/** An Android app may read a shared file after the share sheet has closed, so it can't go at once. */
+const shared = new Directory(Paths.cache, "shared");
+
+/** Removes the app's copy of what it last offered to the share sheet. */
+export function discardSavedFile(): void {
+  if (shared.exists) shared.delete();
+}
+
 /** Offers a file to the share sheet. */
 export async function saveFile(name: string, bytes: Uint8Array, type: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  discardSavedFile();
+  shared.create();
+  const file = new File(shared, name);
+  file.create();
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: type });
 }

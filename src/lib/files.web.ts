@@ -4,6 +4,9 @@ import type { PickedFile } from "./picked-file";
 /** Safari starts reading a download only after it has asked the user. */
 const DOWNLOAD_START_MS = 60_000;
 
+/** A download is the user's own, and the app keeps no copy. */
+export function discardSavedFile(): void {}
+
 export async function saveFile(name: string, bytes: Uint8Array, type: string): Promise<void> {
   const link = document.createElement("a");
   link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type }));
