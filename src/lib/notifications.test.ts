@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { activateLanguage } from "@/i18n/i18n";
 import { notifications } from "./notifications";
 
@@ -24,6 +25,18 @@ jest.mock("expo-notifications", () => ({
 }));
 
 beforeEach(activateLanguage);
+
+test("after a launch, Android sets the alarms of the reminders to come again, once", async () => {
+  const listed = (identifier, at) => ({ identifier, content: { title: "Pay", data: { at } } });
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    listed("coming", Date.now() + 60_000),
+    listed("on its way", Date.now() - 1),
+  ]);
+  await notifications.pending();
+  await notifications.pending();
+  const set = Notifications.scheduleNotificationAsync.mock.calls.map(([it]) => it.identifier);
+  expect(set).toEqual(Platform.OS === "android" ? ["coming"] : []);
+});
 
 test("a reminder is kept under its item's id, and reads back as it was scheduled", async () => {
   await notifications.schedule("rent", 1_900_000_000_000, "Pay rent");

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { Reminder } from "@nested-list-notes/outline/reminders";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import type { NotificationService, Permission } from "./notification-service";
 import { readPreference, writePreference } from "./preferences";
 
@@ -34,6 +35,17 @@ function permissionOf({
   return canAskAgain && !readPreference(ANSWERED) ? "undecided" : "denied";
 }
 
+/** Android drops the alarms of an app that was force-stopped, while the library still lists them. */
+let mayLackAlarms = Platform.OS === "android";
+
+async function restoreAlarms(reminders: Reminder[]): Promise<void> {
+  mayLackAlarms = false;
+  const coming = reminders.filter(({ at }) => at > Date.now());
+  await Promise.all(
+    coming.map(({ itemId, at, title }) => notifications.schedule(itemId, at, title)),
+  );
+}
+
 export const notifications: NotificationService = {
   async schedule(itemId, at, title) {
     await makeChannel();
@@ -58,13 +70,15 @@ export const notifications: NotificationService = {
   },
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
-    return requests.map(
+    const reminders = requests.map(
       ({ identifier, content }): Reminder => ({
         itemId: identifier,
         at: Number(content.data?.at),
         title: content.title ?? "",
       }),
     );
+    if (mayLackAlarms) await restoreAlarms(reminders);
+    return reminders;
   },
   dismissShown: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
