@@ -1,6 +1,7 @@
 import { formatAs } from "./date-format";
 
 const CLOCK_FACE = /^(\D*?)(\d{1,2})(?:\s*[:.h]?\s*(\d{2}))?(\D*)$/;
+const HALF_A_DAY = 12 * 60;
 
 /** `day`, at a time given in minutes after midnight. */
 export function atTime(day: number, minutes: number): number {
@@ -21,19 +22,32 @@ function wordsOf(text: string): string {
   return text.replace(/[\s\p{N}:.]/gu, "").toLowerCase();
 }
 
-/** Reads "9", "9:30", "930", "9.30 pm" or "21h30" as minutes after midnight. */
+/** A locale with digits of its own writes times in them, and its keyboards type them. */
+function inAsciiDigits(text: string): string {
+  const digits = Array.from({ length: 10 }, (_, digit) =>
+    formatTime(digit)
+      .match(/\p{Nd}/gu)
+      ?.pop(),
+  );
+  return text.replace(/\p{Nd}/gu, (digit) =>
+    digits.includes(digit) ? `${digits.indexOf(digit)}` : digit,
+  );
+}
+
+/** Reads "9", "9:30", "930", "9.30 pm", "21h30" or the locale's own form as minutes after midnight. */
 export function parseTime(text: string): number | null {
-  const [, before, hourText, minuteText = "0", after] = CLOCK_FACE.exec(text.trim()) ?? [];
+  const [, before, hourText, minuteText = "0", after] =
+    CLOCK_FACE.exec(inAsciiDigits(text.trim())) ?? [];
   const [hour, minute] = [Number(hourText), Number(minuteText)];
   if (hourText === undefined || hour > 23 || minute > 59) return null;
   const words = wordsOf(`${before}${after}`);
-  const [morning, evening] = [9, 21].map((each) => wordsOf(formatTime(each * 60)));
-  if (words === "" || words === "h" || (words === morning && morning === evening)) {
-    return hour * 60 + minute;
-  }
-  const half = [
-    ["a", "am", morning],
-    ["p", "pm", evening],
-  ].findIndex((names) => names.includes(words));
-  return half < 0 || hour < 1 || hour > 12 ? null : ((hour % 12) + half * 12) * 60 + minute;
+  const asTyped = hour * 60 + minute;
+  if (words === "" || words === "h") return asTyped;
+
+  const [morning, evening] = [asTyped % HALF_A_DAY, (asTyped % HALF_A_DAY) + HALF_A_DAY];
+  const fitsTwelveHours = hour >= 1 && hour <= 12;
+  if (/^[ap]m?$/.test(words))
+    return fitsTwelveHours ? (words[0] === "a" ? morning : evening) : null;
+  const readings = [asTyped, morning, evening];
+  return readings.find((minutes) => wordsOf(formatTime(minutes)) === words) ?? null;
 }
