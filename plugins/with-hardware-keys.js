@@ -37,7 +37,8 @@ const KOTLIN = `
       event.isAltPressed -> key.startsWith("Arrow")
       key.startsWith("Arrow") -> !event.isShiftPressed && (inRow || event.isCtrlPressed)
       // Selecting all and the clipboard stay the system's.
-      else -> event.isCtrlPressed && (event.isShiftPressed || key !in setOf("a", "c", "v", "x"))
+      key in setOf("a", "c", "v") || (key == "x" && !event.isShiftPressed) -> false
+      else -> event.isCtrlPressed
     }
     if (!isShortcut) return super.dispatchKeyEvent(event)
 
