@@ -1,4 +1,7 @@
 // Stand-ins for what only a phone provides. Everything above them runs for real.
+
+// Read as Animated loads. On Android a toast's spring runs in JavaScript, and would outlast its test.
+jest.spyOn(require("react-native").Platform, "isDisableAnimations", "get").mockReturnValue(true);
 require("react-native-reanimated").setUpTests();
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -29,3 +32,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest"),
 );
 jest.mock("react-native-key-command", () => require("./key-command"));
+
+// Where there is a Buffer, as there is not on a phone, this takes Expo's TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-browser.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-browser.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
