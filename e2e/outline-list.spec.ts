@@ -123,3 +123,12 @@ test("zooming out to the first row of a page that was left scrolled shows that r
     .click();
   await expect(first).toBeInViewport();
 });
+
+test("the wheel scrolls the outline from the margin beside it", async ({ account, openDevice }) => {
+  await account.write(siblings(100));
+  const page = await openDevice();
+  await expect(row(page, "row 1")).toBeInViewport();
+  await page.mouse.move(40, 300);
+  await page.mouse.wheel(0, 1200);
+  await expect(row(page, "row 40")).toBeInViewport();
+});

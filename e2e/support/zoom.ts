@@ -63,7 +63,7 @@ export function scrollToRow(page: Page, name: string, direction: 1 | -1 = 1): Pr
         if (near) return gaps;
         stuck = view.scrollTop === before ? stuck + 1 : 0;
         const isRow = (y: number) =>
-          document.elementFromPoint(frame.left + 100, y)?.closest('[role="treeitem"]');
+          document.elementFromPoint(frame.left + frame.width / 2, y)?.closest('[role="treeitem"]');
         const atEnd =
           view.scrollTop < 200 || view.scrollHeight - view.scrollTop < frame.height + 200;
         if (!atEnd && !(isRow(frame.top + 2) && isRow(frame.bottom - 2))) gaps++;

@@ -16,7 +16,7 @@ export interface SearchScope {
 }
 
 /** A run of items in reading order. Their text is one string, so one look can rule them all out. */
-export class SearchBlock {
+class SearchBlock {
   readonly items: Item[] = [];
   private joined: string | undefined;
 

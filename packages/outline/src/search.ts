@@ -5,7 +5,7 @@ import { blocksOf, type SearchScope } from "./search-blocks";
 import { queryPatterns, queryWords } from "./text-match";
 import type { Tree } from "./tree";
 
-export interface SearchOptions extends SearchScope {
+interface SearchOptions extends SearchScope {
   now: number;
   /** Stops at this many results, so that a common word costs no full scan. */
   limit?: number;

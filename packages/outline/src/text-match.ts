@@ -1,3 +1,5 @@
+import type { TextRange } from "./rich-text/diff";
+
 const NON_ASCII = /[\u0080-\uffff]/;
 /** Accents, and the optional vowel points of Hebrew and Arabic. Other scripts' marks are letters. */
 const ACCENTS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u0652]/g;
@@ -45,11 +47,6 @@ export function queryPatterns(query: string): RegExp[] {
     .filter(Boolean)
     .map((term) => term.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replace(/\s+/g, "\\s+"))
     .map((source) => new RegExp(source, "i"));
-}
-
-export interface TextRange {
-  start: number;
-  end: number;
 }
 
 /** Folded `text`, and for each of its positions the character that it came from. */

@@ -148,6 +148,19 @@ test("deleted branches are listed if they hold text, and erasing counts the ones
   expect(countErased(tree, ["inner"])).toBe(1);
 });
 
+test("a phrase, or several words, match within one item and never across two", () => {
+  const { tree } = outlineOf([]);
+  const texts = Array.from({ length: 600 }, (_, index) => (index % 2 ? "wine list" : "dry red"));
+  texts[555] = "red wine";
+  const sortKey = (index) => `a${String(index).padStart(3, "0")}`;
+  tree.put(
+    texts.map((content, index) => makeItem(`${index}`, { content, sortKey: sortKey(index) })),
+  );
+  for (const query of ['"red wine"', "wine red"]) {
+    expect(searchItems(tree, { query }, { now: NOW }).map(({ id }) => id)).toEqual(["555"]);
+  }
+});
+
 test("typing key by key, with edits in between, finds what a fresh search finds", () => {
   const text = fc.string({
     unit: fc.constantFrom("a", "b", "É", "ß", "s", " ", '"'),

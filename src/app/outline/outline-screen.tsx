@@ -48,15 +48,18 @@ interface OutlinePageProps {
 
 function OutlinePage({ tree }: OutlinePageProps) {
   const { left, right } = useSafeAreaInsets();
-  const width = Math.min(useWindowDimensions().width - left - right, PAGE_WIDTH);
+  const room = useWindowDimensions().width - left - right;
+  const width = Math.min(room, PAGE_WIDTH);
+  // The list takes the margins too, so that a wheel or a thumb scrolls it from there.
+  const margin = Math.floor((room - width) / 2);
   return (
     <AboveKeyboard>
       <WindowTitle />
       <OutlineHeader width={width} />
       <EdgeSwipe>
-        <View className="w-full max-w-page flex-1 self-center overflow-hidden">
-          <OutlineList tree={tree} width={width} />
-          <FloatingButtons />
+        <View className="flex-1 overflow-hidden">
+          <OutlineList tree={tree} width={width} margin={margin} />
+          <FloatingButtons margin={margin} />
         </View>
       </EdgeSwipe>
       <KeyboardToolbar />

@@ -17,7 +17,7 @@ const SHORT = 12;
 /** How many rows show above the current one when a long list opens. */
 const LEAD_IN = 6;
 
-export interface ZoomChoice {
+interface ZoomChoice {
   id: ParentId;
   /** Shown before the label. */
   level?: number;

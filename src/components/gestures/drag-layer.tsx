@@ -27,7 +27,7 @@ function DragLabel({ itemId, pointer, isRefused }: DragPicture) {
 }
 
 /** Dims the dragged branch, and shows where and how deep it would land. */
-export function DragLayer() {
+export function DragLayer({ margin }: { margin: number }) {
   const picture = useDrag((state) => state.picture);
   if (!picture) return null;
   const { top, bottom, line } = picture;
@@ -38,14 +38,14 @@ export function DragLayer() {
       className="pointer-events-none absolute inset-0 overflow-hidden"
     >
       <View
-        className="absolute inset-x-0 bg-muted opacity-70"
-        style={{ top, height: Math.max(0, bottom - top) }}
+        className="absolute bg-muted opacity-70"
+        style={{ top, left: margin, right: margin, height: Math.max(0, bottom - top) }}
       />
       {line ? (
         <View
           testID="landing-line"
-          className="absolute right-4 h-2.5 flex-row items-center"
-          style={{ left: line.x - 5, top: line.y - 5 }}
+          className="absolute h-2.5 flex-row items-center"
+          style={{ left: line.x - 5, right: margin + 16, top: line.y - 5 }}
         >
           <View className="h-2.5 w-2.5 rounded-full border-2 border-accent" />
           <View className="h-0.5 flex-1 rounded-full bg-accent" />

@@ -6,12 +6,20 @@ import type { Surface } from "./surface";
 
 interface OutlineGesturesProps extends Pick<Surface, "rows" | "indentOf"> {
   list: RefObject<Surface["list"] | null>;
+  /** The empty strip on each side of the rows. */
+  margin?: number;
   /** The list, which must fill this frame. */
   children: ReactNode;
 }
 
 /** Swiping and dragging for all the rows of a list. */
-export function OutlineGestures({ list, rows, indentOf, children }: OutlineGesturesProps) {
+export function OutlineGestures({
+  list,
+  rows,
+  indentOf,
+  margin = 0,
+  children,
+}: OutlineGesturesProps) {
   const frame = useRef<View>(null);
   const latest = useRef({ rows, indentOf });
   useLayoutEffect(() => {
@@ -23,7 +31,7 @@ export function OutlineGestures({ list, rows, indentOf, children }: OutlineGestu
   return (
     <GestureFrame frame={frame} surface={surface}>
       {children}
-      <DragLayer />
+      <DragLayer margin={margin} />
     </GestureFrame>
   );
 }

@@ -11,7 +11,7 @@ export interface Point {
   y: number;
 }
 
-export interface Band {
+interface Band {
   top: number;
   bottom: number;
 }

@@ -14,7 +14,7 @@ import { useEditing } from "@/stores/editing-store";
 import { useZoom } from "@/stores/zoom-store";
 
 /** The + and the steps to the siblings, under the thumb. The toolbar takes their place while typing. */
-export function FloatingButtons() {
+export function FloatingButtons({ margin }: { margin: number }) {
   const { t } = useLingui();
   const isEditing = useEditing((state) => state.itemId !== null);
   const zoomId = useZoom((state) => state.zoomId);
@@ -22,7 +22,7 @@ export function FloatingButtons() {
   if (isEditing || !exists) return null;
   return (
     <View
-      style={styles.passThrough}
+      style={[styles.passThrough, { marginRight: margin }]}
       className="absolute right-4 bottom-4 flex-row items-center gap-3"
     >
       <SiblingSteps />

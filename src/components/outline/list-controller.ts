@@ -21,7 +21,7 @@ const MARGIN = 100;
 const LONGEST_REACH = 2000;
 const SCROLL_REST_MS = 150;
 
-export interface Page extends RowWindow {
+interface Page extends RowWindow {
   zoomId: ParentId;
   arrival: Arrival;
 }

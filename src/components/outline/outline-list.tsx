@@ -21,7 +21,7 @@ const DRAW_DISTANCE = { still: 20, scrolled: 450 };
 /** The controller keeps the place, for rows and title alike. */
 const NOT_MAINTAINED = { disabled: true };
 /** Leaves the last row clear of the floating buttons. */
-const CONTENT = { flexGrow: 1, paddingBottom: 96 };
+const FOOT = 96;
 
 const useMark = create<{ markId?: string }>(() => ({}));
 
@@ -29,11 +29,13 @@ const keyOf = (row: Row) => row.id;
 
 interface OutlineListProps {
   tree: Tree;
+  /** Of the page, which has `margin` on each side. */
   width: number;
+  margin: number;
 }
 
 /** The zoomed item's page: its title and the visible rows below it. */
-export function OutlineList({ tree, width }: OutlineListProps) {
+export function OutlineList({ tree, width, margin }: OutlineListProps) {
   const [controller] = useState(() => new ListController(tree));
   useLayoutEffect(() => controller.start(tree), [controller, tree]);
   const { zoomId, arrival, rows } = useSyncExternalStore(
@@ -54,7 +56,8 @@ export function OutlineList({ tree, width }: OutlineListProps) {
       <OutlineGestures
         list={controller.list}
         rows={rows}
-        indentOf={(depth) => bulletMiddle(Math.min(depth, deepest))}
+        margin={margin}
+        indentOf={(depth) => margin + bulletMiddle(Math.min(depth, deepest))}
       >
         <FlashList
           {...LEAN_LIST}
@@ -67,7 +70,12 @@ export function OutlineList({ tree, width }: OutlineListProps) {
           drawDistance={scrolledIn === arrival ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.still}
           maxItemsInRecyclePool={4}
           maintainVisibleContentPosition={NOT_MAINTAINED}
-          contentContainerStyle={CONTENT}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingBottom: FOOT,
+            paddingLeft: margin,
+            paddingRight: margin,
+          }}
           keyboardShouldPersistTaps="handled"
           onScroll={({ isOwn, nativeEvent }: ScrollReport) => {
             if (!isOwn && controller.onScroll(nativeEvent.contentOffset.y)) setScrolledIn(arrival);

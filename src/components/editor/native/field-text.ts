@@ -13,7 +13,7 @@ export const MENTION = "[";
 const NO_BREAK_SPACE = "\u00A0";
 
 /** An item's text as the native field holds it, where a reference is spelled out. */
-export interface FieldText {
+interface FieldText {
   text: string;
   html: string;
   /** Where each reference stands in `text`. */
