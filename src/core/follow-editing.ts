@@ -6,6 +6,7 @@ import { useEditing } from "@/stores/editing-store";
 import { useSheets } from "@/stores/sheet-store";
 import { useZoom } from "@/stores/zoom-store";
 import { type EditedText, editedText, noteSelection, stopEditing } from "./editing";
+import { whileAccountOpen } from "./follow-account";
 
 const TYPING_PAUSE_MS = 1000;
 
@@ -53,20 +54,15 @@ export function followEditing(show: () => void): () => void {
     void Promise.resolve().then(catchUp);
   };
 
-  let leaveTree = useAccountStore.getState().account?.tree.subscribe(schedule);
   const stops = [
     useEditing.subscribe(schedule),
     useSheets.subscribe(schedule),
-    useAccountStore.subscribe(({ account }) => {
-      leaveTree?.();
-      leaveTree = account?.tree.subscribe(schedule);
-      schedule();
-    }),
+    useAccountStore.subscribe(schedule),
+    whileAccountOpen(({ tree }) => tree.subscribe(schedule)),
   ];
   schedule();
   return () => {
     isStopped = true;
-    leaveTree?.();
     for (const stop of stops) stop();
   };
 }
