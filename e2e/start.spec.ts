@@ -31,6 +31,7 @@ async function restartHeld(page, path = "/") {
     await new Promise((resolve) => request.addEventListener("success", resolve));
     globalThis.lock = request.result;
   });
+  await page.bringToFront();
   await page.goto(path);
   return async () => {
     await holder.close();

@@ -1,10 +1,10 @@
 import type { ComponentType } from "react";
 import { Failure } from "@/components/navigation/failure";
 import { Screen } from "@/components/ui/screen";
-import { useAccountStore } from "@/stores/account-store";
+import { isEarly, useAccountStore } from "@/stores/account-store";
 import { type Deferred, loadDeferred, useDeferred } from "./use-deferred";
 
-export type DeferredName = keyof Deferred["screens"];
+type DeferredName = keyof Deferred["screens"];
 
 interface DeferredScreenProps {
   route: { name: string };
@@ -14,8 +14,8 @@ interface DeferredScreenProps {
 export function DeferredScreen(props: DeferredScreenProps) {
   const { loaded, failure } = useDeferred(true);
   // These screens count on an open account, and a link can lead to one from the early view.
-  const isEarly = useAccountStore((state) => state.earlyOutline !== null);
-  if (!loaded || isEarly)
+  const waits = useAccountStore(isEarly);
+  if (!loaded || waits)
     return <Screen>{failure ? <Failure cause={failure} onRetry={loadDeferred} /> : null}</Screen>;
   const Content = loaded.screens[
     props.route.name as DeferredName

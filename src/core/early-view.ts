@@ -9,7 +9,7 @@ import { AppState } from "react-native";
 import { readPreference, writePreference } from "@/lib/preferences";
 import { type AccountAddress, storageName } from "@/lib/storage";
 import { showToast } from "@/lib/toast";
-import { type OpenAccount, useAccountStore } from "@/stores/account-store";
+import { isEarly, type OpenAccount, useAccountStore } from "@/stores/account-store";
 import { useEditing } from "@/stores/editing-store";
 import { useZoom } from "@/stores/zoom-store";
 import { ZoomMemory } from "./zoom-memory";
@@ -57,18 +57,15 @@ export function showEarlyView(address: AccountAddress): void {
   const stop = useZoom.subscribe(({ arrival }, before) => {
     if (arrival === before.arrival) return;
     stop();
-    if (isEarly()) useAccountStore.setState({ earlyOutline: null });
+    if (isEarly(useAccountStore.getState())) useAccountStore.setState({ earlyOutline: null });
   });
-}
-
-export function isEarly(): boolean {
-  return useAccountStore.getState().earlyOutline !== null;
 }
 
 /** Answers whether a tap or a key must be turned down, and if so tells the user. */
 export function refusesInput(): boolean {
-  if (isEarly()) showToast({ text: t`Your outline was still opening. Please try that again.` });
-  return isEarly();
+  if (!isEarly(useAccountStore.getState())) return false;
+  showToast({ text: t`Your outline was still opening. Please try that again.` });
+  return true;
 }
 
 export function forgetLastView(address: AccountAddress): void {

@@ -42,3 +42,7 @@ export const useAccountStore = create<AccountState>(() => ({
 export function shownOutline({ account, earlyOutline }: AccountState): Outline | null {
   return account?.outline ?? earlyOutline;
 }
+
+export function isEarly({ earlyOutline }: AccountState): boolean {
+  return earlyOutline !== null;
+}

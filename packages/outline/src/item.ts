@@ -24,14 +24,10 @@ const DEFAULTS: ItemRecord = {
   stamp: 0,
 };
 
-/** Unlike `??`, this lets `null` clear a field. */
-function given<Value>(value: Value | undefined, otherwise: Value): Value {
-  return value === undefined ? otherwise : value;
-}
-
 /**
  * Builds an item from `fields`, taking the rest from `previous` or the defaults. Every field is
- * spelled out so that all items share one compact object shape.
+ * spelled out, with no call, so that all items share one compact shape and are quick to make
+ * without a JIT. `null` clears a field.
  */
 export function makeItem(id: string, fields: Partial<ItemRecord>, previous?: Item): Item {
   const old = previous ?? DEFAULTS;
@@ -39,7 +35,7 @@ export function makeItem(id: string, fields: Partial<ItemRecord>, previous?: Ite
   const text = previous?.content === content ? previous : deriveText(content);
   return {
     id,
-    parentId: given(fields.parentId, old.parentId),
+    parentId: fields.parentId === undefined ? old.parentId : fields.parentId,
     sortKey: fields.sortKey ?? old.sortKey,
     content,
     plainText: text.plainText,
@@ -47,15 +43,15 @@ export function makeItem(id: string, fields: Partial<ItemRecord>, previous?: Ite
     refIds: text.refIds,
     kind: fields.kind ?? old.kind,
     done: fields.done ?? old.done,
-    completedAt: given(fields.completedAt, old.completedAt),
+    completedAt: fields.completedAt === undefined ? old.completedAt : fields.completedAt,
     collapsed: fields.collapsed ?? old.collapsed,
-    startAt: given(fields.startAt, old.startAt),
+    startAt: fields.startAt === undefined ? old.startAt : fields.startAt,
     startHasTime: fields.startHasTime ?? old.startHasTime,
-    startDay: given(fields.startDay, old.startDay),
-    dueAt: given(fields.dueAt, old.dueAt),
+    startDay: fields.startDay === undefined ? old.startDay : fields.startDay,
+    dueAt: fields.dueAt === undefined ? old.dueAt : fields.dueAt,
     dueHasTime: fields.dueHasTime ?? old.dueHasTime,
-    dueDay: given(fields.dueDay, old.dueDay),
-    repeatRule: given(fields.repeatRule, old.repeatRule),
+    dueDay: fields.dueDay === undefined ? old.dueDay : fields.dueDay,
+    repeatRule: fields.repeatRule === undefined ? old.repeatRule : fields.repeatRule,
     deleted: fields.deleted ?? old.deleted,
     conflictCopy: fields.conflictCopy ?? old.conflictCopy,
     updatedAt: fields.updatedAt ?? old.updatedAt,

@@ -2,11 +2,11 @@ import { Emitter } from "./emitter";
 import { compareOrder, type SavedSearch, type Tag, type Theme, type Versioned } from "./model";
 import { Tree } from "./tree";
 
-export interface ThemeChoice extends Versioned {
+interface ThemeChoice extends Versioned {
   theme: Theme;
 }
 
-export interface Extras {
+interface Extras {
   tags?: readonly Tag[];
   savedSearches?: readonly SavedSearch[];
   themeChoice?: ThemeChoice | null;

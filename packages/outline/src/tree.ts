@@ -12,7 +12,7 @@ interface Node extends TreeNode {
   listed: boolean;
 }
 
-export interface TreeEvent {
+interface TreeEvent {
   /** The items that were added or replaced. */
   items: readonly Item[];
   /** Whether an item came, went, moved or was folded, so that the visible rows may differ. */

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { Spinner } from "@/components/ui/spinner";
 import { reopenAccount } from "@/core/open-account";
 import { useSyncStatus } from "@/hooks/use-sync-status";
-import { useAccountStore } from "@/stores/account-store";
+import { isEarly, useAccountStore } from "@/stores/account-store";
 import { EarlyGuard } from "./early-guard";
 import { FirstSync } from "./first-sync";
 
@@ -66,9 +66,9 @@ function NotOpen() {
 export function AccountGate({ children }: ChildrenProps) {
   const isFilled = useSyncStatus((status) => status.filled);
   const skipsFirstSync = useAccountStore((state) => state.skipsFirstSync);
-  const isEarly = useAccountStore((state) => state.earlyOutline !== null);
-  if (isEarly || isFilled || (isFilled === false && skipsFirstSync)) {
-    return <EarlyGuard isEarly={isEarly}>{children}</EarlyGuard>;
+  const showsEarlyView = useAccountStore(isEarly);
+  if (showsEarlyView || isFilled || (isFilled === false && skipsFirstSync)) {
+    return <EarlyGuard isEarly={showsEarlyView}>{children}</EarlyGuard>;
   }
   return (
     <Screen>
