@@ -32,9 +32,13 @@ function keyOf(address: AccountAddress): string {
   return `${storageName(address)}-last-view`;
 }
 
+function storeLastView(address: AccountAddress, view: LastView | null): void {
+  writePreference(keyOf(address), view, "cache");
+}
+
 function readExcerpt(address: AccountAddress, zoomId: ParentId, rowId: ItemId | null) {
   try {
-    const view = readPreference<LastView>(keyOf(address));
+    const view = readPreference<LastView>(keyOf(address), "cache");
     if (view?.format !== FORMAT || view.zoomId !== zoomId || view.rowId !== rowId) return null;
     const outline = new Outline();
     outline.tree.put(decodeChunk(view.chunk));
@@ -69,7 +73,7 @@ export function refusesInput(): boolean {
 }
 
 export function forgetLastView(address: AccountAddress): void {
-  writePreference(keyOf(address), null);
+  storeLastView(address, null);
 }
 
 function lastViewOf({ session, replica, outline, tree }: OpenAccount): LastView | null {
@@ -95,7 +99,7 @@ export function keepLastView(account: OpenAccount): () => void {
   const write = () => {
     clearTimeout(timer);
     const view = lastViewOf(account);
-    if (view || mayBeStored) writePreference(keyOf(account.session), view);
+    if (view || mayBeStored) storeLastView(account.session, view);
     mayBeStored = view !== null;
   };
   const writeLater = () => {

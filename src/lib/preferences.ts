@@ -1,13 +1,16 @@
 import { File, Paths } from "expo-file-system";
 
-function fileFor(key: string): File {
-  return new File(Paths.document, `preference-${key.replace(/[^\w-]/g, "_")}.json`);
+/** The cache stays out of the phone's backups, and the system may empty it. */
+type Folder = "document" | "cache";
+
+function fileFor(key: string, folder: Folder): File {
+  return new File(Paths[folder], `preference-${key.replace(/[^\w-]/g, "_")}.json`);
 }
 
 /** A small value that belongs to this device, readable before the first paint. */
-export function readPreference<Value>(key: string): Value | null {
+export function readPreference<Value>(key: string, folder: Folder = "document"): Value | null {
   try {
-    return JSON.parse(fileFor(key).textSync());
+    return JSON.parse(fileFor(key, folder).textSync());
   } catch {
     // Never written, or cut short by a crash: either way the default applies.
     return null;
@@ -15,8 +18,8 @@ export function readPreference<Value>(key: string): Value | null {
 }
 
 /** `null` removes the value. */
-export function writePreference(key: string, value: unknown): void {
-  const file = fileFor(key);
+export function writePreference(key: string, value: unknown, folder: Folder = "document"): void {
+  const file = fileFor(key, folder);
   try {
     if (value !== null) file.write(JSON.stringify(value));
     else if (file.exists) file.delete();
