@@ -1,4 +1,5 @@
-import { expect, PHONE, test } from "./support/fixtures";
+import { keyAt } from "./support/account";
+import { DESKTOP, expect, PHONE, test } from "./support/fixtures";
 import {
   bullet,
   centreOf,
@@ -150,6 +151,22 @@ test.describe("with a mouse", () => {
     await expect(page.getByText("can't be moved into itself")).toBeVisible();
     await expect(page.getByRole("treeitem")).toHaveText(["a", "b", "c", "d", "e"]);
     await expectOutline(account, "a(b c) d e");
+  });
+
+  test("a bullet held at the bottom edge travels several screens", async ({ account }) => {
+    const rows = numbered(100);
+    await account.write(
+      rows.map((id, index) => ({ id, content: id, parentId: null, sortKey: keyAt(index + 3) })),
+    );
+    await expect(bullet(page, "r0")).toBeVisible();
+    const start = await mouseDown(page, "a");
+    await page.mouse.move(start.x, DESKTOP.viewport.height - 60, { steps: 4 });
+    await expect(bullet(page, "r99")).toBeInViewport({ timeout: 20_000 });
+    await page.mouse.move(start.x, 400);
+    const end = await below(page, "r97", start.x);
+    await page.mouse.move(end.x, end.y, { steps: 4 });
+    await page.mouse.up();
+    await expectOutline(account, ["d e", ...rows.slice(0, 98), "a(b c) r98 r99"].join(" "));
   });
 
   test("Escape cancels a drag", async () => {
