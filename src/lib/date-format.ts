@@ -3,6 +3,9 @@ const STYLES = {
   day: { day: "numeric", month: "short" },
   dayInYear: { day: "numeric", month: "short", year: "numeric" },
   weekdayInYear: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
+  fullDay: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  dayAndTime: { day: "numeric", month: "short", hour: "numeric", minute: "2-digit" },
+  monthInYear: { month: "long", year: "numeric" },
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

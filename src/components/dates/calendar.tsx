@@ -1,111 +1,161 @@
-import { dayOf } from "@nested-list-notes/outline/dates";
+import { useLingui } from "@lingui/react/macro";
+import { dayOf, midnightOf } from "@nested-list-notes/outline/dates";
 import type { Day } from "@nested-list-notes/outline/model";
-import { getCalendars, getLocales } from "expo-localization";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { startOfMonth } from "date-fns/startOfMonth";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Platform, Pressable, View } from "react-native";
-import DateTimePicker, { type CalendarComponents } from "react-native-ui-datepicker";
-import { Icon } from "@/components/ui/icon";
+import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
+import { type Ref, useEffect, useRef, useState } from "react";
+import { Pressable, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { formatAs } from "@/lib/date-format";
+import { onKeys } from "@/lib/key-handlers";
+import { weekOf } from "./week";
 
-const TARGET = 44;
-const WEEKDAYS_HEIGHT = 28;
-const HALF_A_DAY = 12 * 3_600_000;
-const ARROW = {
-  width: TARGET,
-  height: TARGET,
-  alignItems: "center",
-  justifyContent: "center",
-} as const;
-const STYLES = { button_prev: ARROW, button_next: ARROW, month: { flex: 1 }, year: { flex: 1 } };
+/** Always six, so that the buttons stay under the finger from month to month. */
+const WEEKS = [0, 1, 2, 3, 4, 5];
+/** Seven columns leave no room for larger text. */
+const MOST_SCALE = 1.4;
 
-/** 0 is Sunday. A browser that doesn't say gets Monday. */
-export function firstWeekday(): number {
-  const first = getCalendars()[0].firstWeekday;
-  if (first === null) return 1;
-  // Phones count from Sunday as 1, and browsers from Monday.
-  return Platform.OS === "web" ? first % 7 : first - 1;
-}
-
-interface CellProps {
-  text: string;
-  isSelected: boolean;
-  isToday?: boolean;
-}
-
-function Cell({ text, isSelected, isToday }: CellProps) {
-  const edge = isToday ? "border-accent" : "border-transparent";
-  return (
-    <View
-      className={`min-h-9 min-w-9 items-center justify-center self-center rounded-full border px-1.5 ${isSelected ? "border-primary bg-primary" : `${edge} hover:bg-muted`}`}
-    >
-      <Text
-        variant="small"
-        maxFontSizeMultiplier={1.4}
-        className={isSelected ? "font-semibold text-primary-foreground" : undefined}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-interface SelectorProps {
-  text: string;
-  isOpen: boolean;
+interface DayCellProps {
+  at: number;
+  isChosen: boolean;
+  isToday: boolean;
+  isInMonth: boolean;
+  /** Given to the one day that Tab stops at. */
+  ref?: Ref<View>;
   onPress(): void;
 }
 
-function Selector({ text, isOpen, onPress }: SelectorProps) {
+function DayCell({ at, isChosen, isToday, isInMonth, ref, onPress }: DayCellProps) {
+  const { t } = useLingui();
+  const date = formatAs("fullDay", at);
+  const edge = isToday ? "border-accent" : "border-transparent";
   return (
     <Pressable
+      ref={ref}
       role="button"
-      aria-expanded={isOpen}
+      aria-label={isChosen ? t`${date}, chosen` : date}
+      tabIndex={ref ? 0 : -1}
       onPress={onPress}
-      className="min-h-11 justify-center rounded-lg px-1 hover:bg-muted active:bg-muted"
+      className="min-h-11 flex-1 items-center justify-center rounded-lg hover:bg-muted active:bg-muted"
     >
-      <Text variant="heading" maxFontSizeMultiplier={1.2}>
-        {text}
-      </Text>
+      <View
+        className={`min-h-9 min-w-9 items-center justify-center rounded-full border ${isChosen ? "border-primary bg-primary" : edge}`}
+      >
+        <Text
+          variant={isInMonth ? "label" : "small"}
+          tone={isInMonth ? "plain" : "muted"}
+          maxFontSizeMultiplier={MOST_SCALE}
+          className={isChosen ? "font-semibold text-primary-foreground" : undefined}
+        >
+          {new Date(at).getDate()}
+        </Text>
+      </View>
     </Pressable>
   );
 }
 
-const PARTS: CalendarComponents = {
-  Day: (day) => <Cell text={day.text} isSelected={day.isSelected} isToday={day.isToday} />,
-  Month: (month) => <Cell text={month.name.short} isSelected={month.isSelected} />,
-  Year: (year) => <Cell text={year.text} isSelected={year.isSelected} />,
-  Weekday: (weekday) => (
-    <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-      {weekday.name.min}
-    </Text>
-  ),
-  MonthSelector: (month) => <Selector {...month} />,
-  YearSelector: ({ year, yearRange, ...rest }) => (
-    <Selector text={rest.isOpen ? yearRange : year} {...rest} />
-  ),
-  IconPrev: <Icon icon={ChevronLeft} />,
-  IconNext: <Icon icon={ChevronRight} />,
-};
+interface MonthBarProps {
+  month: Date;
+  onTurn(months: number): void;
+}
+
+function MonthBar({ month, onTurn }: MonthBarProps) {
+  const { t } = useLingui();
+  return (
+    <View className="flex-row items-center">
+      <IconButton icon={ChevronsLeft} label={t`Previous year`} onPress={() => onTurn(-12)} />
+      <IconButton icon={ChevronLeft} label={t`Previous month`} onPress={() => onTurn(-1)} />
+      <Text
+        aria-live="polite"
+        variant="heading"
+        maxFontSizeMultiplier={1.2}
+        className="flex-1 text-center"
+      >
+        {formatAs("monthInYear", month.getTime())}
+      </Text>
+      <IconButton icon={ChevronRight} label={t`Next month`} onPress={() => onTurn(1)} />
+      <IconButton icon={ChevronsRight} label={t`Next year`} onPress={() => onTurn(12)} />
+    </View>
+  );
+}
 
 interface CalendarProps {
   value: Day | null;
   onPick(day: Day): void;
 }
 
+/** A month to pick a day from. The arrow keys move by days and weeks, and the page keys by months. */
 export function Calendar({ value, onPick }: CalendarProps) {
+  const [today] = useState(() => dayOf(Date.now()));
+  const [cursor, setCursor] = useState({
+    date: new Date(midnightOf(value ?? today)),
+    takesFocus: true,
+  });
+  const cursorCell = useRef<View>(null);
+  useEffect(() => {
+    if (cursor.takesFocus) cursorCell.current?.focus();
+  }, [cursor]);
+
+  const month = startOfMonth(cursor.date);
+  const step = (add: typeof addDays, amount: number) => () =>
+    setCursor({ date: add(cursor.date, amount), takesFocus: true });
+  const keys = onKeys({
+    ArrowLeft: step(addDays, -1),
+    ArrowRight: step(addDays, 1),
+    ArrowUp: step(addDays, -7),
+    ArrowDown: step(addDays, 7),
+    PageUp: step(addMonths, -1),
+    PageDown: step(addMonths, 1),
+  });
+
+  const cell = (date: Date) => {
+    const day = dayOf(date.getTime());
+    return (
+      <DayCell
+        key={day}
+        ref={day === dayOf(cursor.date.getTime()) ? cursorCell : undefined}
+        at={date.getTime()}
+        isChosen={day === value}
+        isToday={day === today}
+        isInMonth={date.getMonth() === month.getMonth()}
+        onPress={() => onPick(day)}
+      />
+    );
+  };
+
   return (
-    <DateTimePicker
-      mode="single"
-      date={value ? `${value}T12:00:00` : undefined}
-      // Its midnight can be an hour early on the day that the clocks change.
-      onChange={({ date }) => onPick(dayOf(Number(date) + HALF_A_DAY))}
-      locale={getLocales()[0].languageCode ?? "en"}
-      firstDayOfWeek={firstWeekday()}
-      containerHeight={6 * TARGET + WEEKDAYS_HEIGHT}
-      weekdaysHeight={WEEKDAYS_HEIGHT}
-      components={PARTS}
-      styles={STYLES}
-    />
+    <View>
+      <MonthBar
+        month={month}
+        onTurn={(months) => setCursor({ date: addMonths(cursor.date, months), takesFocus: false })}
+      />
+      <View aria-hidden className="flex-row py-1">
+        {weekOf(month).map((date) => (
+          <Text
+            key={date.getDay()}
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_SCALE}
+            className="flex-1 text-center"
+          >
+            {formatAs("shortWeekday", date.getTime())}
+          </Text>
+        ))}
+      </View>
+      <View {...keys}>
+        {WEEKS.map((week) => (
+          <View key={week} className="flex-row">
+            {weekOf(addDays(month, 7 * week)).map(cell)}
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
+import { FieldLabel, FieldNote } from "@/components/ui/field-text";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -40,9 +41,7 @@ export function DateField({ label, value, onChange, error, children }: DateField
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-start gap-2">
         <View className="grow-[3] basis-52 gap-1.5">
-          <Text variant="small" className="font-medium" aria-hidden>
-            {label}
-          </Text>
+          <FieldLabel text={label} />
           <View
             className={`flex-row items-center rounded-lg border bg-background ${error ? "border-destructive" : "border-outline"}`}
           >
@@ -66,11 +65,7 @@ export function DateField({ label, value, onChange, error, children }: DateField
         </View>
         {children}
       </View>
-      {error ? (
-        <Text role="alert" variant="small" tone="destructive">
-          {error}
-        </Text>
-      ) : null}
+      <FieldNote error={error} />
       {isOpen ? (
         <View role="group" aria-label={t`Calendar for ${label}`}>
           <View className="flex-row flex-wrap gap-x-2">

@@ -35,7 +35,7 @@ afterEach(async () => {
 
 test("a day from the calendar makes a task, whose badge turns overdue at midnight", async () => {
   press(/^Due date:/);
-  press("11");
+  press(/March 11|11 March/);
   expect(item()).toMatchObject({ kind: "task", dueDay: "2025-03-11", dueHasTime: false });
   expect(screen.getByText("Due tomorrow")).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(38 * 3_600_000 - 1));
@@ -61,7 +61,7 @@ test("the repeat editor sets weekdays and an end date", () => {
   press("Weeks", "radio");
   press("Friday", "checkbox");
   press(/^End date:/);
-  press("28");
+  press(/March 28|28 March/);
   expect(item().repeatRule).toMatchObject({
     mode: "schedule",
     unit: "week",

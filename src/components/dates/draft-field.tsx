@@ -1,5 +1,4 @@
 import { type ComponentProps, useEffect, useEffectEvent, useState } from "react";
-import { Platform } from "react-native";
 import { Field } from "@/components/ui/field";
 
 interface DraftFieldProps extends ComponentProps<typeof Field> {
@@ -32,8 +31,6 @@ export function DraftField({ value, onCommit, className, ...field }: DraftFieldP
       onChangeText={(text) => setDraft({ text, over: value })}
       onBlur={commit}
       onSubmitEditing={commit}
-      // On a phone this puts the keyboard away. In a browser it would lose the place for Tab.
-      blurOnSubmit={Platform.OS !== "web"}
       returnKeyType="done"
       autoCorrect={false}
       autoCapitalize="none"

@@ -3,13 +3,12 @@ import type { Repeat } from "@nested-list-notes/outline/commands/tasks";
 import { midnightOf } from "@nested-list-notes/outline/dates";
 import type { Day } from "@nested-list-notes/outline/model";
 import { endDayOf } from "@nested-list-notes/outline/repeat";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { FieldLabel } from "@/components/ui/field-text";
 import { Segmented } from "@/components/ui/segmented";
-import { Text } from "@/components/ui/text";
-import { formatAs } from "@/lib/date-format";
-import { firstWeekday } from "./calendar";
 import { DateField } from "./date-field";
 import { DraftField } from "./draft-field";
+import { WeekdayPicker } from "./weekday-picker";
 
 interface RepeatProps<Value = Repeat> {
   repeat: Value;
@@ -22,9 +21,7 @@ export function RepeatEditor({ repeat, onChange }: RepeatProps<Repeat | null>) {
   return (
     <View className="gap-3">
       <View className="gap-1.5">
-        <Text variant="small" className="font-medium" aria-hidden>
-          {t`Repeat`}
-        </Text>
+        <FieldLabel text={t`Repeat`} />
         <Segmented
           label={t`Repeat`}
           value={repeat?.mode ?? "none"}
@@ -40,7 +37,10 @@ export function RepeatEditor({ repeat, onChange }: RepeatProps<Repeat | null>) {
       </View>
       {repeat ? <Interval repeat={repeat} onChange={onChange} /> : null}
       {repeat?.mode === "schedule" && repeat.unit === "week" ? (
-        <Weekdays repeat={repeat} onChange={onChange} />
+        <WeekdayPicker
+          value={repeat.weekdays ?? []}
+          onChange={(weekdays) => onChange({ ...repeat, weekdays })}
+        />
       ) : null}
       {repeat ? (
         <DateField
@@ -67,12 +67,10 @@ function Interval({ repeat, onChange }: RepeatProps) {
         inputMode="numeric"
         value={String(repeat.interval)}
         onCommit={(text) => onChange({ ...repeat, interval: wholeNumber(text) })}
-        className="grow basis-16"
+        className="grow basis-20"
       />
-      <View className="grow-[2] basis-52 gap-1.5">
-        <Text variant="small" className="font-medium" aria-hidden>
-          {t`Unit`}
-        </Text>
+      <View className="grow-[2] basis-48 gap-1.5">
+        <FieldLabel text={t`Unit`} />
         <Segmented
           label={t`Unit`}
           value={repeat.unit}
@@ -85,59 +83,5 @@ function Interval({ repeat, onChange }: RepeatProps) {
         />
       </View>
     </View>
-  );
-}
-
-function Weekdays({ repeat, onChange }: RepeatProps) {
-  const { t } = useLingui();
-  const chosen = repeat.weekdays ?? [];
-  const week = Array.from({ length: 7 }, (_, index) => (firstWeekday() + index) % 7);
-  const toggle = (weekday: number) =>
-    onChange({
-      ...repeat,
-      weekdays: week.filter((each) => chosen.includes(each) !== (each === weekday)),
-    });
-  return (
-    <View role="group" aria-label={t`Weekdays`} className="flex-row gap-1">
-      {week.map((weekday) => (
-        <Weekday
-          key={weekday}
-          weekday={weekday}
-          isChosen={chosen.includes(weekday)}
-          onPress={() => toggle(weekday)}
-        />
-      ))}
-    </View>
-  );
-}
-
-interface WeekdayProps {
-  weekday: number;
-  isChosen: boolean;
-  onPress(): void;
-}
-
-/** Narrower than a chip, so that the week fits on one line. */
-function Weekday({ weekday, isChosen, onPress }: WeekdayProps) {
-  // 2023 began on a Sunday.
-  const sample = new Date(2023, 0, 1 + weekday, 12).getTime();
-  return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isChosen}
-      aria-label={formatAs("weekday", sample)}
-      onPress={onPress}
-      className={`min-h-11 flex-1 items-center justify-center rounded-lg border active:opacity-70 ${isChosen ? "border-accent bg-accent-soft" : "border-border bg-background"}`}
-    >
-      <Text
-        variant="small"
-        tone={isChosen ? "accent" : "plain"}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className={isChosen ? "font-semibold" : undefined}
-      >
-        {formatAs("shortWeekday", sample)}
-      </Text>
-    </Pressable>
   );
 }

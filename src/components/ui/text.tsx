@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ComponentProps } from "react";
+import type { ComponentPropsWithRef } from "react";
 import { Text as NativeText } from "react-native";
 import { classNames } from "@/lib/class-names";
 
@@ -9,6 +9,8 @@ const textStyle = cva("font-sans", {
       body: "text-base",
       small: "text-sm",
       caption: "text-xs",
+      label: "text-sm font-medium",
+      header: "text-lg font-semibold",
       heading: "text-base font-semibold",
       title: "text-2xl font-semibold",
       section: "text-xs font-semibold uppercase tracking-wider",
@@ -24,7 +26,7 @@ const textStyle = cva("font-sans", {
   defaultVariants: { variant: "body", tone: "plain" },
 });
 
-type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof textStyle>;
+type TextProps = ComponentPropsWithRef<typeof NativeText> & VariantProps<typeof textStyle>;
 
 export function Text({ variant, tone, className, ...props }: TextProps) {
   return <NativeText className={classNames(textStyle({ variant, tone }), className)} {...props} />;
