@@ -59,7 +59,7 @@ test("saved searches are dragged, moved without a drag, renamed, deleted and bro
     nativeEvent: { layout: { height: 210 } },
   });
   await act(async () => {});
-  act(() => fireGestureHandler(getByGestureTestId("grip-C"), [{}, {}, { translationY: -500 }]));
+  act(() => fireGestureHandler(getByGestureTestId("grip-C"), [{}, {}, { absoluteY: -500 }]));
   expect(names()).toBe("CAB");
 
   await press("Options for A");

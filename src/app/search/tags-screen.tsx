@@ -33,7 +33,7 @@ function TagRow({ id, count, onColor }: TagRowProps) {
         className="min-h-12 flex-1 flex-row items-center justify-between gap-3 rounded-lg px-3 hover:bg-card active:bg-card"
       >
         <TagChip tagId={id} large />
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" className="shrink-0">
           {items}
         </Text>
       </Pressable>

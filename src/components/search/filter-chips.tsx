@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
+import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
@@ -25,6 +26,7 @@ function BranchChip({ branchId, isHeld }: BranchChipProps) {
     <Chip
       label={t`Only in “${branch}”`}
       selected={isHeld}
+      icon={isHeld ? X : Plus}
       onPress={() => useSearch.setState({ withinId: isHeld ? null : branchId })}
     />
   );

@@ -70,14 +70,14 @@ export function FiltersSheet({ onClose }: FiltersSheetProps) {
       </View>
       <DueRange />
       <TagFilter />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="secondary"
           label={t`Clear filters`}
-          className="flex-1"
+          className="grow"
           onPress={() => setCriteria({ ...NO_CRITERIA, query: criteria.query })}
         />
-        <Button label={t`Show results`} className="flex-1" onPress={onClose} />
+        <Button label={t`Show results`} className="grow" onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -5,7 +5,8 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Sheet } from "@/components/ui/sheet";
@@ -33,6 +34,15 @@ export function SavedOptionsSheet({
   const { id, name } = search;
   const position = index + 1;
 
+  // A row that has moved the search to an end is disabled, and would drop the keyboard's focus.
+  const up = useRef<View>(null);
+  const down = useRef<View>(null);
+  const move = (to: number) => {
+    onMove(id, to);
+    if (to === 0) requestAnimationFrame(() => down.current?.focus());
+    if (to === count - 1) requestAnimationFrame(() => up.current?.focus());
+  };
+
   if (isRenaming) {
     return (
       <NameSheet
@@ -57,18 +67,20 @@ export function SavedOptionsSheet({
     <Sheet title={name} onClose={onClose}>
       <Card note={t`Position ${position} of ${count}`}>
         <CardRow
+          ref={up}
           icon={ArrowUp}
           label={t`Move up`}
           trailing={null}
           disabled={index === 0}
-          onPress={() => onMove(id, index - 1)}
+          onPress={() => move(index - 1)}
         />
         <CardRow
+          ref={down}
           icon={ArrowDown}
           label={t`Move down`}
           trailing={null}
           disabled={position === count}
-          onPress={() => onMove(id, index + 1)}
+          onPress={() => move(index + 1)}
         />
       </Card>
       <Card>

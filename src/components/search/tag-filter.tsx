@@ -32,7 +32,7 @@ export function TagFilter() {
 
   return (
     <View className="gap-1">
-      <Text variant="section" tone="muted" className="px-1">{t`Tags`}</Text>
+      <Text role="heading" aria-level={3} variant="label">{t`Tags`}</Text>
       {tags.length > MOST_OFFERED ? (
         <Field
           label={t`Find a tag`}
