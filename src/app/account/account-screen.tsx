@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { ContentCard } from "@/components/account/content-card";
-import { Loaded } from "@/components/account/loaded";
 import { ContactCard, SignInCard } from "@/components/account/profile-cards";
 import { Banner } from "@/components/ui/banner";
+import { Loaded } from "@/components/ui/loaded";
 import { Page } from "@/components/ui/page";
 import { useUser } from "@/hooks/use-user";
 

@@ -1,10 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import { useQuery } from "@tanstack/react-query";
 import { DeviceRow } from "@/components/account/device-row";
-import { Loaded } from "@/components/account/loaded";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Loaded } from "@/components/ui/loaded";
 import { Page } from "@/components/ui/page";
 import { devicesQuery, signOutDevices } from "@/core/account-calls";
 import { failureText } from "@/core/failure-text";

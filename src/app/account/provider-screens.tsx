@@ -6,10 +6,10 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
 import Unlink from "lucide-react-native/icons/unlink";
 import { type AccountFormProps, FormPage } from "@/components/account/form-page";
-import { PageIntro } from "@/components/account/page-intro";
 import { ProofField } from "@/components/account/proof-field";
 import { SubmitButton } from "@/components/account/submit-button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PageIntro } from "@/components/ui/page-intro";
 import { changeAccount, linkProvider } from "@/core/account-calls";
 import { useForm } from "@/hooks/use-form";
 

@@ -20,6 +20,7 @@ jest.mock("expo-secure-store", () => {
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({
   getLinkingURL: () => null,
+  clearInitialURL() {},
   createURL: (path) => `nestedlistnotes://${path}`,
 }));
 jest.mock("expo-crypto", () => {

@@ -28,7 +28,7 @@ export function SignInScreen() {
   return (
     <Page narrow>
       <View className="items-center gap-2 pt-10 pb-2">
-        <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-primary">
+        <View className="mb-2 h-16 w-16 items-center justify-center rounded-xl bg-primary">
           <Icon icon={ListTree} size={32} color="primary-foreground" />
         </View>
         <Text role="heading" aria-level={1} variant="title" className="text-center">

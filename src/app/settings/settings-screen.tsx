@@ -12,10 +12,12 @@ import { WidgetPreview } from "@/components/settings/widget-preview";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Page } from "@/components/ui/page";
+import { useUser } from "@/hooks/use-user";
 
 export function SettingsScreen() {
   const { t } = useLingui();
   const { navigate } = useNavigation();
+  const isSupporter = useUser().data?.user.entitlement === "supporter";
   return (
     <Page title={t`Settings`}>
       <AccountCard />
@@ -29,7 +31,11 @@ export function SettingsScreen() {
           label={t`Keyboard shortcuts`}
           onPress={() => navigate("Shortcuts")}
         />
-        <CardRow icon={Heart} label={t`Become a supporter`} onPress={() => navigate("Purchase")} />
+        <CardRow
+          icon={Heart}
+          label={isSupporter ? t`Supporter` : t`Become a supporter`}
+          onPress={() => navigate("Purchase")}
+        />
       </Card>
       <Card>
         <CardRow icon={LogOut} label={t`Sign out`} onPress={() => navigate("SignOut")} />

@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { CODE_LENGTH } from "@nested-list-notes/sync/account-api";
 import { OTPInput, type SlotProps } from "input-otp-native";
 import { StyleSheet, View } from "react-native";
+import { FieldLabel, FieldNote } from "@/components/ui/field-text";
 import { Text } from "@/components/ui/text";
 
 // The library's own fill uses `absoluteFillObject`, which React Native no longer has, and it hides
@@ -41,7 +42,7 @@ export function CodeField({ error, onChangeText, onSubmitEditing }: CodeFieldPro
   const { t } = useLingui();
   return (
     <View className="gap-1.5">
-      <Text variant="small" className="font-medium" aria-hidden>{t`Code`}</Text>
+      <FieldLabel text={t`Code`} />
       <OTPInput
         aria-label={t`Code`}
         aria-invalid={Boolean(error)}
@@ -64,11 +65,7 @@ export function CodeField({ error, onChangeText, onSubmitEditing }: CodeFieldPro
           </View>
         )}
       />
-      {error ? (
-        <Text role="alert" variant="small" tone="destructive">
-          {error}
-        </Text>
-      ) : null}
+      <FieldNote error={error} />
     </View>
   );
 }

@@ -7,7 +7,6 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
-import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { downloadAccount } from "@/core/account-content";
 import { useAction } from "@/hooks/use-action";
@@ -18,12 +17,7 @@ import { formatAs } from "@/lib/date-format";
 function Count({ label, count }: { label: string; count: number }) {
   const { i18n } = useLingui();
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${count}`}
-      className="min-w-18 flex-1 items-center"
-    >
+    <View accessible role="group" aria-label={`${label}: ${count}`} className="items-center px-2">
       <Text className="font-semibold text-xl">{i18n.number(count)}</Text>
       <Text variant="caption" tone="muted" className="text-center">
         {label}
@@ -43,7 +37,7 @@ export function ContentCard() {
   });
   return (
     <Card label={t`Your content`}>
-      <View className="flex-row flex-wrap gap-y-3 px-2 py-3.5">
+      <View className="flex-row flex-wrap justify-around gap-y-3 px-2 py-3.5">
         <Count label={t`Items`} count={items} />
         <Count label={t`Tasks`} count={tasks} />
         <Count label={t`Tags`} count={tags} />
@@ -57,15 +51,13 @@ export function ContentCard() {
       <CardRow
         icon={RefreshCw}
         label={t`Last synced`}
-        value={
-          syncedAt ? `${formatAs("day", syncedAt)}, ${formatAs("time", syncedAt)}` : t`Not yet`
-        }
+        value={syncedAt ? formatAs("dayAndTime", syncedAt) : t`Not yet`}
       />
       <CardRow
         icon={Download}
         label={t`Download my data`}
-        trailing={download.isPending ? <Spinner /> : null}
-        disabled={download.isPending}
+        trailing={null}
+        busy={download.isPending}
         onPress={() => download.mutate()}
       />
       <CardRow

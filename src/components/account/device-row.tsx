@@ -17,20 +17,20 @@ export function DeviceRow({ device }: { device: SignedInDevice }) {
   const platform = { ios: t`iOS`, android: t`Android`, web: t`Web`, other: t`Other` }[
     device.platform
   ];
-  const lastUse = `${formatAs("day", device.lastUsedAt)}, ${formatAs("time", device.lastUsedAt)}`;
+  const lastUse = formatAs("dayAndTime", device.lastUsedAt);
   const signOut = useAction(() => signOutDevices(device.id), t`${name} is signed out`);
   return (
     <CardRow
       icon={ICONS[device.platform]}
       label={name}
       detail={device.current ? t`${platform} · In use now` : t`${platform} · Last used ${lastUse}`}
-      trailing={
+      value={
         device.current ? null : (
           <Button
             variant="quiet"
             label={t`Sign out`}
             aria-label={t`Sign out ${name}`}
-            className="px-2"
+            className="-mx-2 px-2"
             busy={signOut.isPending}
             onPress={() => signOut.mutate()}
           />

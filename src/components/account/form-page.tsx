@@ -1,10 +1,10 @@
 import type { Account } from "@nested-list-notes/sync/account-api";
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentType } from "react";
+import { Loaded } from "@/components/ui/loaded";
 import { Page } from "@/components/ui/page";
 import { useUser } from "@/hooks/use-user";
 import { showToast } from "@/lib/toast";
-import { Loaded } from "./loaded";
 
 export interface AccountFormProps {
   account: Account;

@@ -4,12 +4,11 @@ import { countErased } from "@nested-list-notes/outline/deleted-branches";
 import type { ItemId } from "@nested-list-notes/outline/model";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
-import { Header } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { Page } from "@/components/ui/page";
+import { PageIntro } from "@/components/ui/page-intro";
 import { eraseBranches } from "@/core/erase";
 import { currentAccount } from "@/core/open-account";
 import { showToast } from "@/lib/toast";
@@ -44,25 +43,18 @@ export function EraseConfirmation({ ids, name, onClose }: EraseConfirmationProps
   };
 
   return (
-    <Screen>
-      <Header title={t`Erase for good`} onBack={onClose} />
-      <ScrollView>
-        <EmptyState
-          icon={Trash}
-          title={name === undefined ? t`Erase all deleted items?` : t`Erase “${name}”?`}
-          help={t`The text of ${items} will be removed from the server and from all your devices. This can't be undone.`}
-        />
-        <View className="w-full max-w-form gap-3 self-center px-4 pb-12">
-          {failure ? <Banner tone="error" text={failure} /> : null}
-          <Button
-            variant="destructive"
-            label={t`Erase for good`}
-            busy={isErasing}
-            onPress={erase}
-          />
-          <Button variant="secondary" label={t`Keep`} disabled={isErasing} onPress={onClose} />
-        </View>
-      </ScrollView>
-    </Screen>
+    <Page title={t`Erase for good`} onBack={onClose} narrow>
+      <PageIntro
+        icon={Trash}
+        destructive
+        title={name === undefined ? t`Erase all deleted items?` : t`Erase “${name}”?`}
+        text={t`The text of ${items} will be removed from the server and from all your devices. This can't be undone.`}
+      />
+      <View className="gap-3">
+        {failure ? <Banner tone="error" text={failure} /> : null}
+        <Button variant="destructive" label={t`Erase for good`} busy={isErasing} onPress={erase} />
+        <Button variant="secondary" label={t`Keep`} disabled={isErasing} onPress={onClose} />
+      </View>
+    </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ItemId } from "@nested-list-notes/outline/model";
 import { View } from "react-native";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import type { Command } from "@/core/commands/command";
@@ -16,49 +17,34 @@ interface ItemActionsProps {
 /** These stand at the top of the sheet, where they need no scrolling. */
 const MAIN = ["move", "delete"];
 
-function ActionRow({ command, itemId, onChoose }: ItemActionsProps & { command: Command }) {
+function Action({ command, itemId, onChoose }: ItemActionsProps & { command: Command }) {
   const { t } = useLingui();
   const isEnabled = useTree(() => command.isEnabled?.({ itemId }) ?? true);
-  return (
-    <CardRow
-      icon={command.icon}
-      label={t(command.label)}
-      trailing={null}
-      destructive={command.id === "delete"}
-      disabled={!isEnabled}
-      onPress={() => {
-        onChoose();
-        command.run({ itemId });
-      }}
-    />
-  );
+  const control = {
+    icon: command.icon,
+    label: t(command.label),
+    disabled: !isEnabled,
+    onPress() {
+      onChoose();
+      command.run({ itemId });
+    },
+  };
+  if (!MAIN.includes(command.id)) return <CardRow trailing={null} {...control} />;
+  const variant = command.id === "delete" ? "warning" : "secondary";
+  return <Button variant={variant} className="grow" {...control} />;
+}
+
+function actions(props: ItemActionsProps, isMain: boolean) {
+  return commandsAt("menu")
+    .filter(({ id }) => MAIN.includes(id) === isMain)
+    .map((command) => <Action key={command.id} command={command} {...props} />);
 }
 
 export function MainActions(props: ItemActionsProps) {
-  return (
-    <View className="flex-row gap-3">
-      {commandsAt("menu")
-        .filter(({ id }) => MAIN.includes(id))
-        .map((command) => (
-          <View key={command.id} className="flex-1">
-            <Card>
-              <ActionRow command={command} {...props} />
-            </Card>
-          </View>
-        ))}
-    </View>
-  );
+  return <View className="flex-row flex-wrap gap-3">{actions(props, true)}</View>;
 }
 
 /** The rest of the item's menu. */
 export function OtherActions(props: ItemActionsProps) {
-  return (
-    <Card>
-      {commandsAt("menu")
-        .filter(({ id }) => !MAIN.includes(id))
-        .map((command) => (
-          <ActionRow key={command.id} command={command} {...props} />
-        ))}
-    </Card>
-  );
+  return <Card>{actions(props, false)}</Card>;
 }

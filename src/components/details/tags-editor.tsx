@@ -5,7 +5,7 @@ import { isTooLong } from "@nested-list-notes/outline/rich-text/spans";
 import { normalizeTag, withoutTag, withTag } from "@nested-list-notes/outline/rich-text/tags";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
@@ -22,6 +22,7 @@ export function TagsEditor({ item }: TagsEditorProps) {
   const { t } = useLingui();
   const [name, setName] = useState("");
   const [error, setError] = useState<string | null>(null);
+  const addButton = useRef<View>(null);
 
   const write = (content: string) =>
     perform(() =>
@@ -37,9 +38,15 @@ export function TagsEditor({ item }: TagsEditorProps) {
     setName("");
   };
 
+  const remove = (tag: string) => {
+    // The chip is about to go, and would take the keyboard's focus with it.
+    addButton.current?.focus();
+    write(withoutTag(item.content, tag));
+  };
+
   return (
     <View className="gap-2">
-      <Text role="heading" aria-level={2} variant="small" className="font-medium">
+      <Text role="heading" aria-level={2} variant="label">
         {t`Tags`}
       </Text>
       {item.tagIds.length > 0 ? (
@@ -50,7 +57,7 @@ export function TagsEditor({ item }: TagsEditorProps) {
               label={`#${tag}`}
               fullLabel={t`Remove tag #${tag}`}
               icon={X}
-              onPress={() => write(withoutTag(item.content, tag))}
+              onPress={() => remove(tag)}
             />
           ))}
         </View>
@@ -70,7 +77,7 @@ export function TagsEditor({ item }: TagsEditorProps) {
           setError(null);
         }}
         onSubmitEditing={add}
-        trailing={<IconButton icon={Plus} label={t`Add tag`} onPress={add} />}
+        trailing={<IconButton ref={addButton} icon={Plus} label={t`Add tag`} onPress={add} />}
       />
     </View>
   );

@@ -5,9 +5,11 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
+import { useRef } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { onKeys } from "@/lib/key-handlers";
 import type { TabParams } from "@/lib/navigation";
 
 const TABS = {
@@ -19,6 +21,8 @@ const TABS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLingui();
+  const tabs = useRef<(View | null)[]>([]);
+  const focusTab = (index: number) => tabs.current.at(index % state.routes.length)?.focus();
   return (
     <View
       role="navigation"
@@ -41,9 +45,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Pressable
               key={key}
+              ref={(tab) => {
+                tabs.current[index] = tab;
+              }}
               role="tab"
               aria-selected={selected}
               onPress={onPress}
+              {...onKeys({
+                " ": onPress,
+                ArrowLeft: () => focusTab(index - 1),
+                ArrowRight: () => focusTab(index + 1),
+              })}
               className="min-h-13 flex-1 items-center justify-center gap-0.5 rounded-lg pt-1.5 pb-1 active:opacity-60"
             >
               <Icon icon={icon} color={selected ? "accent" : "muted-foreground"} />

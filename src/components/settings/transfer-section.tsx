@@ -7,6 +7,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { exportOutline, importFile, type OnProgress } from "@/core/transfer";
 import { zoomTo } from "@/core/zoom";
@@ -21,21 +22,11 @@ interface ProgressProps {
 
 function Progress({ label, percent }: ProgressProps) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="gap-2 px-3.5 py-3"
-    >
-      <Text variant="small" tone="muted">
+    <View className="gap-2 px-3.5 py-3">
+      <Text variant="small" tone="muted" aria-hidden>
         {label}
       </Text>
-      <View className="h-1.5 overflow-hidden rounded-full bg-muted">
-        <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label={label} done={percent} total={100} />
     </View>
   );
 }
@@ -64,6 +55,7 @@ export function TransferSection() {
   const [failure, setFailure] = useState<FailureProps | null>(null);
 
   const run = (label: string, title: string, work: (onProgress: OnProgress) => Promise<void>) => {
+    if (progress) return;
     setFailure(null);
     work((share) => setProgress({ label, percent: Math.round(share * 100) }))
       .catch((error: Error) =>
@@ -95,7 +87,6 @@ export function TransferSection() {
       });
     });
 
-  const isBusy = progress !== null;
   return (
     <Card
       label={t`Your outline`}
@@ -104,8 +95,8 @@ export function TransferSection() {
       {/* Above the rows, which may be the last thing on screen. */}
       {progress ? <Progress {...progress} /> : null}
       {failure ? <Failure {...failure} /> : null}
-      <CardRow icon={Upload} label={t`Export`} disabled={isBusy} onPress={startExport} />
-      <CardRow icon={Download} label={t`Import`} disabled={isBusy} onPress={startImport} />
+      <CardRow icon={Download} label={t`Export`} trailing={null} onPress={startExport} />
+      <CardRow icon={Upload} label={t`Import`} trailing={null} onPress={startImport} />
     </Card>
   );
 }

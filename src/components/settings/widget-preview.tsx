@@ -11,7 +11,10 @@ export function WidgetPreview() {
   const view = useGlances((state) => state.widget);
   if (!view) return null;
   return (
-    <Card label={t`Widget preview`} note={t`Add the widget from your phone's home screen.`}>
+    <Card
+      label={t`Widget preview`}
+      note={t`With the phone app, add the widget from your home screen.`}
+    >
       <HomeScreen view={view} />
       {Platform.OS === "android" ? null : <LockScreen view={view} />}
     </Card>
@@ -45,12 +48,12 @@ function Line({ line }: { line: WidgetLine }) {
     <Pressable
       role="button"
       onPress={() => zoomTo(line.id)}
-      className="min-h-11 flex-row items-center gap-3 px-3.5 hover:bg-muted active:bg-muted"
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-3.5 py-1 hover:bg-muted active:bg-muted"
     >
-      <Text numberOfLines={1} className="flex-1">
+      <Text numberOfLines={1} className="max-w-full">
         {line.title}
       </Text>
-      <Text variant="small" tone={line.overdue ? "destructive" : "muted"} className="max-w-[60%]">
+      <Text variant="small" tone={line.overdue ? "destructive" : "muted"} className="max-w-full">
         {line.when}
       </Text>
     </Pressable>

@@ -51,15 +51,15 @@ export function SetAsideChanges({ replica, count }: SetAsideChangesProps) {
       {isConfirming ? (
         <Banner tone="error" text={t`What you wrote in these changes will be gone for good.`} />
       ) : null}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
-          className="flex-1"
+          className="grow"
           variant="secondary"
           label={isConfirming ? t`Keep` : t`Discard`}
           onPress={() => setConfirming(!isConfirming)}
         />
         <Button
-          className="flex-1"
+          className="grow"
           variant={isConfirming ? "destructive" : "primary"}
           label={isConfirming ? t`Discard for good` : t`Retry`}
           onPress={() => (isConfirming ? replica.discardSetAside() : replica.retrySetAside())}

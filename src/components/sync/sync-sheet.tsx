@@ -1,14 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import Clock from "lucide-react-native/icons/clock";
 import Upload from "lucide-react-native/icons/upload";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardRow } from "@/components/ui/card-row";
 import { Sheet } from "@/components/ui/sheet";
 import { useSyncStatus } from "@/hooks/use-sync-status";
-import { hideToast } from "@/lib/toast";
+import { formatAs } from "@/lib/date-format";
 import { useAccountStore } from "@/stores/account-store";
 import type { SheetProps } from "@/stores/sheet-store";
 import { SetAsideChanges } from "./set-aside-changes";
@@ -21,8 +21,6 @@ export function SyncSheet({ onClose }: SheetProps<"sync">) {
   const replica = useAccountStore((state) => state.account?.replica);
   const status = useSyncStatus((all) => all);
   const [isTrying, setTrying] = useState(false);
-  // A warning about sync would lie over its own details.
-  useEffect(() => hideToast(), []);
   if (!replica || !status) return null;
 
   const { state, waiting, setAside, lastSyncedAt, storageFailed, problem } = status;
@@ -32,10 +30,7 @@ export function SyncSheet({ onClose }: SheetProps<"sync">) {
     offline: t`Your changes are saved here, and are sent when the server can be reached.`,
     error: t`Something needs your attention.`,
   };
-  const lastSync =
-    lastSyncedAt === null
-      ? t`Never`
-      : i18n.date(new Date(lastSyncedAt), { dateStyle: "medium", timeStyle: "short" });
+  const lastSync = lastSyncedAt === null ? t`Not yet` : formatAs("dayAndTime", lastSyncedAt);
   const syncNow = () => {
     setTrying(true);
     void replica.syncNow(PATIENCE_MS).then(() => setTrying(false));
@@ -50,7 +45,7 @@ export function SyncSheet({ onClose }: SheetProps<"sync">) {
           detail={explanations[state]}
           destructive={state === "error"}
         />
-        <CardRow icon={Clock} label={t`Last sync`} value={lastSync} />
+        <CardRow icon={Clock} label={t`Last synced`} value={lastSync} />
         <CardRow
           icon={Upload}
           label={t`Changes waiting`}

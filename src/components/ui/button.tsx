@@ -10,6 +10,7 @@ const LOOKS = {
   primary: { box: "bg-primary", text: "text-primary-foreground", color: "primary-foreground" },
   secondary: { box: "border border-border bg-card", text: "text-foreground", color: "foreground" },
   quiet: { box: "hover:bg-muted", text: "text-accent", color: "accent" },
+  warning: { box: "border border-border bg-card", text: "text-destructive", color: "destructive" },
   destructive: { box: "bg-destructive", text: "text-background", color: "background" },
 } as const;
 
@@ -40,7 +41,7 @@ export function Button({
       disabled={disabled}
       onPress={busy ? undefined : onPress}
       className={classNames(
-        "min-h-11 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70",
+        "min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70 web:focus-visible:outline-offset-2!",
         look.box,
         disabled && "opacity-50",
         className,

@@ -27,10 +27,10 @@ export function Chip({ label, fullLabel, selected, icon, onPress }: ChipProps) {
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${selected ? "border-accent bg-accent-soft" : "border-border bg-background"}`}
       >
         <Text
-          variant="small"
+          variant="label"
           tone={selected ? "accent" : "plain"}
           numberOfLines={1}
-          className="shrink font-medium"
+          className="shrink"
         >
           {label}
         </Text>

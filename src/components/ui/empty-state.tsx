@@ -17,11 +17,11 @@ export function EmptyState({ icon, title, help, action }: EmptyStateProps) {
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-muted">
         <Icon icon={icon} size={28} />
       </View>
-      <Text variant="heading" className="text-center">
+      <Text variant="heading" className="max-w-full text-center">
         {title}
       </Text>
       {help ? (
-        <Text variant="small" tone="muted" className="text-center">
+        <Text variant="small" tone="muted" className="max-w-full text-center">
           {help}
         </Text>
       ) : null}

@@ -2,7 +2,8 @@ import { type ComponentPropsWithRef, type ReactNode, useId } from "react";
 import { TextInput, View } from "react-native";
 import { useColor } from "@/hooks/use-color";
 import { classNames } from "@/lib/class-names";
-import { Text } from "./text";
+import { hasMouse } from "@/lib/pointer";
+import { FieldLabel, FieldNote } from "./field-text";
 
 interface FieldProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
@@ -26,14 +27,9 @@ export function Field({
   ...input
 }: FieldProps) {
   const noteId = useId();
-  const note = error || hint;
   return (
     <View className={classNames("gap-1.5", className)}>
-      {hideLabel ? null : (
-        <Text variant="small" className="font-medium" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {hideLabel ? null : <FieldLabel text={label} />}
       <View
         className={classNames(
           "flex-row items-center rounded-lg border bg-background web:focus-within:border-accent web:focus-within:ring-1 web:focus-within:ring-accent",
@@ -45,23 +41,16 @@ export function Field({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={note ? noteId : undefined}
+          aria-describedby={error || hint ? noteId : undefined}
+          // Return puts an on-screen keyboard away. With a real one it would lose the place for Tab.
+          blurOnSubmit={!hasMouse}
           placeholderTextColor={useColor("muted-foreground")}
           className="min-h-11 min-w-0 flex-1 px-3 py-2 font-sans text-[16px] text-foreground web:outline-none"
           {...input}
         />
         {trailing}
       </View>
-      {note ? (
-        <Text
-          id={noteId}
-          role={error ? "alert" : undefined}
-          variant="small"
-          tone={error ? "destructive" : "muted"}
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldNote id={noteId} hint={hint} error={error} />
     </View>
   );
 }

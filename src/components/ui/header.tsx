@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import { type Text as NativeText, View } from "react-native";
+import { catchFocus } from "@/lib/screen-focus";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -13,6 +14,8 @@ export interface HeaderProps {
 
 export function Header({ title, onBack, actions }: HeaderProps) {
   const { t } = useLingui();
+  const heading = useRef<NativeText>(null);
+  useEffect(() => catchFocus(heading.current), []);
   return (
     <View
       className={`min-h-13 w-full max-w-page flex-row items-center gap-1 self-center pr-2 ${onBack ? "pl-2" : "pl-5"}`}
@@ -21,10 +24,12 @@ export function Header({ title, onBack, actions }: HeaderProps) {
         <IconButton icon={ArrowLeft} label={t`Back`} color="foreground" onPress={onBack} />
       ) : null}
       <Text
+        ref={heading}
         role="heading"
         aria-level={1}
-        numberOfLines={1}
-        className="flex-1 font-semibold text-lg"
+        {...{ tabIndex: -1 }}
+        variant="header"
+        className="flex-1 web:outline-none!"
       >
         {title}
       </Text>

@@ -1,11 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ComponentProps } from "react";
+import type { ComponentPropsWithRef } from "react";
 import { Pressable } from "react-native";
 import { classNames } from "@/lib/class-names";
 import type { ColorToken } from "@/lib/color-token";
 import { Icon } from "./icon";
 
-interface IconButtonProps extends Omit<ComponentProps<typeof Pressable>, "children"> {
+interface IconButtonProps extends Omit<ComponentPropsWithRef<typeof Pressable>, "children"> {
   icon: LucideIcon;
   label: string;
   color?: ColorToken;

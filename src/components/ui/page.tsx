@@ -6,8 +6,8 @@ import { Header, type HeaderProps } from "./header";
 import { FormScrollView } from "./keyboard";
 import { Screen } from "./screen";
 
-interface PageProps extends Partial<Omit<HeaderProps, "onBack">> {
-  /** Shows the back button. */
+interface PageProps extends Partial<Omit<HeaderProps, "actions">> {
+  /** Shows a back button that leaves the screen. */
   back?: boolean;
   /** A form's width instead of the full column. */
   narrow?: boolean;
@@ -17,18 +17,12 @@ interface PageProps extends Partial<Omit<HeaderProps, "onBack">> {
 }
 
 /** A scrolling screen of cards or fields, which keeps the focused field above the keyboard. */
-export function Page({ title, back, actions, narrow, textOnly, children }: PageProps) {
+export function Page({ title, back, onBack, narrow, textOnly, children }: PageProps) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
-      {title ? (
-        <Header
-          title={title}
-          actions={actions}
-          onBack={back ? () => navigation.goBack() : undefined}
-        />
-      ) : null}
+      {title ? <Header title={title} onBack={back ? () => navigation.goBack() : onBack} /> : null}
       <FormScrollView
         tabIndex={textOnly ? 0 : undefined}
         keyboardShouldPersistTaps="handled"

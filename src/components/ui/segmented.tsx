@@ -20,22 +20,22 @@ export function Segmented<Value extends string>({
       aria-label={label}
       value={value}
       onValueChange={(chosen) => chosen !== value && onChange(chosen as Value)}
-      className="flex-row rounded-lg bg-muted"
+      className="flex-row flex-wrap rounded-lg bg-muted"
     >
       {options.map((option) => (
         <RadioGroup.Item
           key={option.value}
           value={option.value}
           aria-label={option.label}
-          className="min-h-11 flex-1 rounded-lg p-1 active:opacity-70"
+          className="min-h-11 max-w-full grow rounded-lg p-1 active:opacity-70"
         >
           <View
-            className={`grow items-center justify-center rounded-md border px-2 ${option.value === value ? "border-outline bg-background" : "border-transparent"}`}
+            className={`grow items-center justify-center rounded-md border px-0.5 ${option.value === value ? "border-outline bg-background" : "border-transparent"}`}
           >
             <Text
-              variant="small"
+              variant="label"
               tone={option.value === value ? "plain" : "muted"}
-              className="text-center font-medium"
+              className="text-center"
             >
               {option.label}
             </Text>

@@ -1,18 +1,23 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
-import { Platform, Pressable, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { holdFocus } from "@/lib/modal-focus";
+import { hideToast } from "@/lib/toast";
 import { useSheets } from "@/stores/sheet-store";
 import { IconButton } from "./icon-button";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, findFocusedField } from "./keyboard";
 import { Text } from "./text";
 
 const TALL = ["100%"];
+const HEADING_HEIGHT = 44;
 const SLIDE = { duration: 180 };
 
 interface SheetProps {
@@ -46,6 +51,40 @@ function SheetGrip() {
   );
 }
 
+interface SheetScrollProps {
+  /** Stays in view. */
+  heading: ReactNode;
+  children: ReactNode;
+}
+
+function SheetScroll({ heading, children }: SheetScrollProps) {
+  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  // The keyboard shortens the sheet, which may leave the focused field below its end.
+  const showFocusedField = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    findFocusedField(content.current, (fieldEnd) =>
+      scroller.current?.scrollTo({
+        y: Math.max(0, HEADING_HEIGHT + fieldEnd - layout.height),
+        animated: false,
+      }),
+    );
+  return (
+    <BottomSheetScrollView
+      ref={scroller}
+      stickyHeaderIndices={[0]}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom + 16 }}
+      onLayout={showFocusedField}
+    >
+      {heading}
+      <View ref={content} collapsable={false} className="gap-4 px-4 pt-1 web:**:scroll-mt-13">
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
 function SheetLayer({ title, onClose, fill, children }: SheetProps) {
   const { t } = useLingui();
   const { top, bottom } = useSafeAreaInsets();
@@ -53,6 +92,8 @@ function SheetLayer({ title, onClose, fill, children }: SheetProps) {
   const dismiss = useEffectEvent(onClose);
 
   useLayoutEffect(() => {
+    // An earlier message would lie over the sheet's rows.
+    hideToast();
     const release = holdFocus(dialog.current, () => dismiss());
     useSheets.setState(({ mounted }) => ({ mounted: mounted + 1 }));
     return () => {
@@ -62,13 +103,8 @@ function SheetLayer({ title, onClose, fill, children }: SheetProps) {
   }, []);
 
   const heading = (
-    <View className="flex-row items-center pr-2 pl-5">
-      <Text
-        role="heading"
-        aria-level={2}
-        numberOfLines={1}
-        className="flex-1 font-semibold text-lg"
-      >
+    <View className="mx-px flex-row items-center bg-card pr-2 pl-5">
+      <Text role="heading" aria-level={2} numberOfLines={1} variant="header" className="flex-1">
         {title}
       </Text>
       <IconButton icon={X} label={t`Close`} onPress={() => onClose()} />
@@ -115,13 +151,7 @@ function SheetLayer({ title, onClose, fill, children }: SheetProps) {
                 {children}
               </View>
             ) : (
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: bottom + 16 }}
-              >
-                {heading}
-                <View className="gap-4 px-4 pt-1">{children}</View>
-              </BottomSheetScrollView>
+              <SheetScroll heading={heading}>{children}</SheetScroll>
             )}
           </BottomSheet>
         </View>

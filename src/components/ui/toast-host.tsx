@@ -2,10 +2,13 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { hideToast, type ToastMessage } from "@/lib/toast";
+import { useKeyboardHeight } from "./keyboard";
 import { Text } from "./text";
 
 /** Above the tab bar and the floating button. */
 const CLEARANCE = 140;
+/** Above the toolbar that rides on the keyboard. */
+const KEYBOARD_CLEARANCE = 56;
 
 function ToastLine({ text, tone, action }: ToastMessage) {
   return (
@@ -20,7 +23,7 @@ function ToastLine({ text, tone, action }: ToastMessage) {
       {action ? (
         <Pressable
           role="button"
-          className="min-h-12 justify-center rounded-lg px-4 active:opacity-70"
+          className="min-h-12 justify-center rounded-lg px-4 active:opacity-70 web:focus-visible:-outline-offset-4! web:focus-visible:outline-background!"
           onPress={() => {
             hideToast();
             action.run();
@@ -42,12 +45,15 @@ const config: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={config}
       type="line"
       position="bottom"
-      bottomOffset={bottom + CLEARANCE}
+      // The library avoids the keyboard only on iOS, and knows nothing of the toolbar.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom + CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE)}
       swipeable={false}
     />
   );

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { Icon } from "./icon";
+import { Text } from "./text";
 
 interface PageIntroProps {
   icon: LucideIcon;
@@ -19,7 +19,7 @@ export function PageIntro({ icon, title, text, destructive }: PageIntroProps) {
       >
         <Icon icon={icon} size={28} color={destructive ? "destructive" : "muted-foreground"} />
       </View>
-      <Text role="heading" aria-level={2} className="text-center font-semibold text-xl">
+      <Text role="heading" aria-level={2} className="max-w-full text-center font-semibold text-xl">
         {title}
       </Text>
       <Text tone="muted" className="max-w-full text-center">

@@ -3,9 +3,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { EmptyState } from "@/components/ui/empty-state";
-import { Spinner } from "@/components/ui/spinner";
 import { failureText } from "@/core/failure-text";
+import { EmptyState } from "./empty-state";
+import { Spinner } from "./spinner";
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
