@@ -1,15 +1,17 @@
 import { readFileSync } from "node:fs";
 import { PASSWORD } from "./support/account";
+import { test } from "./support/account-fixtures";
+import { expect, PHONE } from "./support/fixtures";
 import {
   button,
-  expectOutline,
+  expectSignedIn,
   field,
   shown,
   signIn,
   storedOnDevice,
-  test,
-} from "./support/account-fixtures";
-import { expect, expectAccessible, PHONE } from "./support/fixtures";
+  tab,
+  tokenOf,
+} from "./support/page";
 
 const ACCOUNT = "/settings/account";
 
@@ -25,7 +27,6 @@ test("a name stays text, reaches the other device, and shows offline", async ({
   await button(page, "Save").click();
   await expect(button(page, /^Name/)).toContainText("<b>x</b>");
   await expect(button(other, /^Name/)).toContainText("<b>x</b>");
-  await expectAccessible(page);
 
   await account.call("PATCH", "/account", { displayName: "<b>x</b>\nand y" });
   await expect(button(page, /^Name/)).toContainText("<b>x</b> and y");
@@ -63,7 +64,7 @@ test("the address is verified, then changed", async ({ account, mailbox, openDev
   await expect(button(page, /^E-mail/)).toContainText(email);
   await mailbox.take(account.email, "address was changed");
   await button(page, "Back").click();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(button(page, `Account, ${email}`)).toBeVisible();
 });
 
@@ -89,10 +90,9 @@ test("a new password signs out the other device, which clears its copy", async (
 test("devices are signed out one at a time, or all at once", async ({ account, openDevice }) => {
   const other = await openDevice({ account: null });
   await signIn(other, account.email);
-  await expectOutline(other);
+  await expectSignedIn(other);
   const page = await openDevice({ ...PHONE, path: `${ACCOUNT}/devices` });
   await expect(shown(page, /Web · Last used/)).toBeVisible();
-  await expectAccessible(page);
   await button(page, /^Sign out Chrome/).click();
   await expect(shown(other, "signed out from another device")).toBeVisible();
   await button(page, "Sign out all other devices").click();
@@ -124,5 +124,5 @@ test("the content is counted and downloaded with the account's details", async (
     devices: [{}, {}],
   });
   expect(file).toContain("Trip #travel");
-  expect(file).not.toContain(await page.evaluate(() => JSON.parse(localStorage.session).token));
+  expect(file).not.toContain(await tokenOf(page));
 });

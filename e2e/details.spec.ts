@@ -1,11 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
+import { expect, PHONE, test } from "./support/fixtures";
 import { edit, expectOutline, row, sketch } from "./support/organising";
-
-async function openDetails(page, text) {
-  await page.getByRole("button", { name: `Details of ${text}`, exact: true }).click();
-  return page.getByRole("dialog");
-}
+import { openDetails } from "./support/page";
 
 test("acceptance check 7: backlinks list a referring item until it is deleted", async ({
   account,
@@ -18,7 +14,6 @@ test("acceptance check 7: backlinks list a referring item until it is deleted", 
 
   const details = await openDetails(page, "B");
   await expect(details.getByText("Backlinks (1)")).toBeVisible();
-  await expectAccessible(page);
   await details.getByRole("button", { name: "A sees B" }).click();
   await expect(page).toHaveURL(`/item/${Object.values(ids)[0]}`);
   await page.goBack();

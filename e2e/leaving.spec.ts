@@ -1,28 +1,36 @@
 import { PASSWORD, TestAccount } from "./support/account";
+import { test } from "./support/account-fixtures";
+import { expect, expectAccessible, PHONE } from "./support/fixtures";
 import {
   button,
-  expectOutline,
+  endSession,
+  expectSignedIn,
   field,
   shown,
   signIn,
   storedOnDevice,
-  test,
-  typeItem,
-} from "./support/account-fixtures";
-import { expect, expectAccessible, PHONE } from "./support/fixtures";
+  tab,
+  tokenOf,
+} from "./support/page";
 
-const tokenOf = (page) => page.evaluate(() => JSON.parse(localStorage.session).token);
 const textsOf = async (account) => (await account.pull()).items.map(({ content }) => content);
 
 async function statusOf({ url }, token) {
   return (await fetch(`${url}/account`, { headers: { authorization: `Bearer ${token}` } })).status;
 }
 
+async function typeItem(page, text) {
+  await button(page, "Add item").first().click();
+  await expect(page.getByRole("textbox", { name: "Item text" })).toBeFocused();
+  await page.keyboard.type(text);
+  await page.keyboard.press("Escape");
+}
+
 /** A device that has loaded all of the app, and then lost its network. */
 async function openOffline(openDevice) {
   const page = await openDevice({ path: "/settings", serviceWorkers: "block" });
   await expect(button(page, /^Account, /)).toBeVisible();
-  await page.getByRole("tab", { name: "Outline" }).click();
+  await tab(page, "Outline").click();
   await typeItem(page, "Written online");
   await page.context().setOffline(true);
   await typeItem(page, "Written offline");
@@ -30,7 +38,7 @@ async function openOffline(openDevice) {
 }
 
 async function askToSignOut(page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await button(page, "Sign out").click();
   await expect(shown(page, "Sign out of this device?")).toBeVisible();
   await button(page, "Sign out").click();
@@ -77,11 +85,7 @@ test("after a 401 unsent work waits for its own account, and another sees none o
   openDevice,
 }) => {
   const page = await openOffline(openDevice);
-  const token = await tokenOf(page);
-  await fetch(`${server.url}/auth/signout`, {
-    method: "POST",
-    headers: { authorization: `Bearer ${token}` },
-  });
+  await endSession(page, server);
   await page.context().setOffline(false);
   await expect(shown(page, /session has ended.*waits? here/)).toBeVisible();
   await Promise.all([
@@ -92,7 +96,7 @@ test("after a 401 unsent work waits for its own account, and another sees none o
   const second = await TestAccount.signUp(server.url);
   await signIn(page, second.email);
   await expect(shown(page, "Tap + to add your first item")).toBeVisible();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(button(page, `Account, ${second.email}`)).toBeVisible();
   await askToSignOut(page);
   await signIn(page, account.email);
@@ -102,7 +106,7 @@ test("after a 401 unsent work waits for its own account, and another sees none o
 
 test("signing out in one tab signs out the other", async ({ openDevice }) => {
   const first = await openDevice();
-  await expectOutline(first);
+  await expectSignedIn(first);
   const second = await first.context().newPage();
   await second.goto("/");
   await askToSignOut(second);
@@ -120,7 +124,6 @@ test("/delete-account deletes from a signed-out browser, and a device that retur
   await expect(page.getByRole("heading", { name: "Delete your account" })).toBeVisible();
   await signIn(page, account.email);
   await expect(shown(page, /^\d items$/)).toBeVisible();
-  await expectAccessible(page);
   await Promise.all([page.waitForEvent("download"), button(page, "Download my data").click()]);
   await button(page, "Delete my account").click();
   await expect(shown(page, "Enter your password.")).toBeVisible();

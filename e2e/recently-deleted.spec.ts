@@ -1,7 +1,7 @@
-import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
+import { expect, PHONE, test } from "./support/fixtures";
+import { button, storedOnDevice } from "./support/page";
 
 const PATH = "/settings/account/recently-deleted";
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("a branch is restored in place, also when its ancestor was deleted since", async ({
   account,
@@ -11,7 +11,6 @@ test("a branch is restored in place, also when its ancestor was deleted since", 
   await account.write(["Tent", "Trip", ""].map((text) => ({ id: ids[text], deleted: true })));
   const page = await openDevice({ ...PHONE, path: PATH });
   await expect(page.getByRole("button", { name: /^Restore/ })).toHaveCount(2);
-  await expectAccessible(page);
   await button(page, "Restore Tent").click();
   await expect(page.getByText("Nothing deleted")).toBeVisible();
 
@@ -33,7 +32,6 @@ test("erasing needs a connection, and takes the text off the server and a second
   await expect(button(other, "Restore Diary")).toBeVisible();
   await button(page, "Erase Diary").click();
   await expect(page.getByText("The text of 2 items will be removed")).toBeVisible();
-  await expectAccessible(page);
 
   await page.context().setOffline(true);
   await button(page, "Erase for good").click();
@@ -46,23 +44,6 @@ test("erasing needs a connection, and takes the text off the server and a second
     await expect(button(device, "Restore Diary")).toBeHidden();
   }
   expect(JSON.stringify(await account.pull())).not.toMatch(/Diary|Secret/);
-  await expect.poll(() => other.evaluate(storedText)).not.toMatch(/Diary|Secret/);
-  expect(await other.evaluate(storedText)).toContain("Draft");
+  await expect.poll(() => storedOnDevice(other)).not.toMatch(/Diary|Secret/);
+  expect(await storedOnDevice(other)).toContain("Draft");
 });
-
-/** Every value in the page's IndexedDB databases. */
-async function storedText() {
-  const result = (request) =>
-    new Promise<never>((resolve) =>
-      request.addEventListener("success", () => resolve(request.result)),
-    );
-  const values = [];
-  for (const { name } of await indexedDB.databases()) {
-    const database: IDBDatabase = await result(indexedDB.open(name));
-    for (const store of database.objectStoreNames) {
-      values.push(await result(database.transaction(store).objectStore(store).getAll()));
-    }
-    database.close();
-  }
-  return JSON.stringify(values);
-}

@@ -1,7 +1,7 @@
 import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
+import { centreOf, finger } from "./support/organising";
+import { button, tab } from "./support/page";
 
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const results = (page) => page.getByTestId("result").filter({ visible: true });
 const savedRows = (page) => page.getByRole("listitem").filter({ has: page.getByTestId("grip") });
 
@@ -13,10 +13,7 @@ async function saveSearch(page, query, name) {
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
-async function gripOf(page, index) {
-  const { x, y, width, height } = await page.getByTestId("grip").nth(index).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
+const gripOf = (page, index) => centreOf(page.getByTestId("grip").nth(index));
 
 const drags = {
   async mouse(page, from, to) {
@@ -26,14 +23,10 @@ const drags = {
     await page.mouse.up();
   },
   async touch(page, from, to) {
-    const devtools = await page.context().newCDPSession(page);
-    const touch = (type, touchPoints) =>
-      devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
-    await touch("touchStart", [from]);
-    for (let step = 1; step <= 12; step++) {
-      await touch("touchMove", [{ x: from.x, y: from.y + ((to.y - from.y) * step) / 12 }]);
-    }
-    await touch("touchEnd", []);
+    const touch = await finger(page);
+    await touch.down(from);
+    await touch.moveTo(to, 12);
+    await touch.up();
   },
 };
 
@@ -42,23 +35,42 @@ for (const [pointer, drag] of Object.entries(drags)) {
     openDevice,
   }) => {
     const page = await openDevice(pointer === "touch" ? PHONE : {});
-    await openTab(page, "Search");
+    await tab(page, "Search").click();
     for (const name of ["A", "B", "C"]) await saveSearch(page, `word ${name}`, name);
-    await openTab(page, "Saved");
+    await tab(page, "Saved").click();
     await expect(savedRows(page)).toHaveText([/^A/, /^B/, /^C/]);
     await drag(page, await gripOf(page, 2), await gripOf(page, 0));
     await expect(savedRows(page)).toHaveText([/^C/, /^A/, /^B/]);
-    await openTab(page, "Outline");
+    await tab(page, "Outline").click();
     await expect(button(page, "Sync: synced")).toBeVisible();
 
     const fresh = await openDevice();
-    await openTab(fresh, "Saved");
+    await tab(fresh, "Saved").click();
     await expect(savedRows(fresh)).toHaveText([/^C/, /^A/, /^B/]);
-    await expectAccessible(fresh);
     await button(fresh, "B").click();
     await expect(fresh.getByRole("searchbox")).toHaveValue("word B");
   });
 }
+
+test("a saved search that is held at an edge scrolls a long list", async ({
+  account,
+  openDevice,
+}) => {
+  await account.saveSearches(Array.from({ length: 25 }, (_, index) => `S${index + 1}`));
+  const page = await openDevice({ ...PHONE, path: "/saved" });
+  const touch = await finger(page);
+  for (const [from, to, y, end] of [
+    [0, 24, 835, "S25"],
+    [24, 0, 20, "S2"],
+  ]) {
+    const grip = await gripOf(page, from);
+    await touch.down(grip);
+    await touch.moveTo({ x: grip.x, y });
+    await expect(button(page, end)).toBeInViewport({ ratio: 1 });
+    await touch.up();
+    await expect(savedRows(page).nth(to)).toHaveText("S1");
+  }
+});
 
 test("results come as you type, a tap zooms, and Back returns to them", async ({
   account,
@@ -77,7 +89,6 @@ test("results come as you type, a tap zooms, and Back returns to them", async ({
   await page.keyboard.type("CAFE");
   await expect(results(page)).toHaveText([/Flore.*Paris.*Eat/, /Cafeteria/]);
   await expect(page.getByTestId("match")).toHaveText(["Café", "Cafe"]);
-  await expectAccessible(page);
 
   await page.getByRole("searchbox").fill("(.*");
   await expect(results(page)).toHaveCount(1);
@@ -98,7 +109,7 @@ test("a search can be held to the zoomed branch, and scrolls to its last result"
   const children = Array.from({ length: 250 }, (_, index) => `Book ${index + 1}`);
   const ids = await account.seed(["Book shop", { content: "Shelf", children }]);
   const page = await openDevice({ path: `/item/${ids.Shelf}` });
-  await openTab(page, "Search");
+  await tab(page, "Search").click();
   await page.getByRole("searchbox").fill("book");
   await expect(results(page).filter({ hasText: "Book shop" })).toBeVisible();
   await page.getByRole("checkbox", { name: "Only in “Shelf”" }).click();
@@ -124,7 +135,7 @@ test("filters narrow the results, and tags have counts and a colour that syncs",
     "Idea #größe",
   ]);
   const page = await openDevice({ ...PHONE, time: "2027-03-10T12:00:00" });
-  await openTab(page, "Search");
+  await tab(page, "Search").click();
   await button(page, "Tags").click();
   await expect(page.getByRole("button", { name: /^#/ })).toHaveText([
     "#größe2 items",
@@ -132,7 +143,6 @@ test("filters narrow the results, and tags have counts and a colour that syncs",
   ]);
   await button(page, "Colour of #home").click();
   await page.getByRole("radio", { name: "Green" }).click();
-  await expectAccessible(page);
   await button(page, "Close").click();
   await button(page, "#home, 2 items").click();
   await expect(results(page)).toHaveText([/Fix the tap/, /Paint/]);

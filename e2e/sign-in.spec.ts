@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { PASSWORD, TestAccount } from "./support/account";
-import { button, expectOutline, field, shown, signIn, test } from "./support/account-fixtures";
+import { test } from "./support/account-fixtures";
 import { expect, expectAccessible, PHONE } from "./support/fixtures";
+import { button, expectSignedIn, field, shown, signIn, tab } from "./support/page";
 import { TestServer } from "./support/server";
 
 const NEW_PASSWORD = "correct horse battery staple";
@@ -28,7 +29,7 @@ test("sign up, then sign in on a second device with the address in another case"
 
   const second = await openDevice({ account: null });
   await signIn(second, " Ann@Example.COM ", NEW_PASSWORD);
-  await second.getByRole("tab", { name: "Settings" }).click();
+  await tab(second, "Settings").click();
   await expect(button(second, "Account, ann@example.com")).toBeVisible();
 });
 
@@ -53,7 +54,7 @@ test("a forgotten password is reset by mail, which signs out the other device", 
   openDevice,
 }) => {
   const other = await openDevice();
-  await expectOutline(other);
+  await expectSignedIn(other);
   const page = await openDevice({ ...PHONE, account: null });
   await field(page, "E-mail").fill(account.email);
   await button(page, "Forgot your password?").click();
@@ -62,7 +63,7 @@ test("a forgotten password is reset by mail, which signs out the other device", 
   await field(page, "New password").fill(NEW_PASSWORD);
   await expectAccessible(page);
   await button(page, "Set password").click();
-  await expectOutline(page);
+  await expectSignedIn(page);
   await expect(shown(other, "signed out from another device")).toBeVisible();
   await mailbox.take(account.email, "password was changed");
 });
@@ -152,5 +153,5 @@ test("Apple's form is refused for a taken address until it is linked", async ({
   await expect(button(page, /^Apple.*Linked/)).toBeVisible();
 
   await pressForApple(newcomer, "Continue with Apple");
-  await expectOutline(newcomer);
+  await expectSignedIn(newcomer);
 });

@@ -1,6 +1,6 @@
 import { keyAt, TestAccount } from "./support/account";
-import { button, shown, signIn, storedOnDevice } from "./support/account-fixtures";
 import { DESKTOP, expect, PHONE, test } from "./support/fixtures";
+import { button, shown, signIn, storedOnDevice } from "./support/page";
 import { bullet, chain, row, rowNames, scrollToRow, siblings, title, topOf } from "./support/zoom";
 
 const AWAY = "/health";

@@ -1,4 +1,6 @@
+import { dateFields } from "@nested-list-notes/outline/dates";
 import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
+import { button, endSession, openDetails, tab } from "./support/page";
 
 const ZONE = { timezoneId: "Europe/Berlin" };
 /** March 2025 in Berlin. The 10th is a Monday. */
@@ -6,12 +8,7 @@ const march = (day, time = "00:00") =>
   Date.parse(`2025-03-${String(day).padStart(2, "0")}T${time}+01:00`);
 const dueAt = (at) => ({
   kind: "task",
-  startAt: null,
-  startHasTime: false,
-  startDay: null,
-  dueAt: at,
-  dueHasTime: true,
-  dueDay: null,
+  ...dateFields(null, { at, hasTime: true }),
   repeatRule: null,
 });
 
@@ -22,15 +19,9 @@ async function stored(account, id) {
   return { done: false, startDay: null, dueDay: null, ...items.find((item) => item.id === id) };
 }
 
-async function openDetails(page, text) {
-  await row(page, text).hover();
-  await page.getByRole("button", { name: `Details of ${text}` }).click();
-  return page.getByRole("dialog");
-}
-
 async function pickDay(sheet, label, day) {
   await sheet.getByRole("button", { name: new RegExp(`^${label}:`) }).click();
-  await sheet.getByRole("button", { name: day, exact: true }).click();
+  await button(sheet, day).click();
 }
 
 async function type(sheet, label, text) {
@@ -81,7 +72,7 @@ test("acceptance check 4: a task due at 09:00 is overdue at 10:00, and in the wi
     row(page, "Pay rent").getByRole("img", { name: /Overdue · Today, 0?9:00/ }),
   ).toBeVisible();
 
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(page.getByText("Notifications are blocked")).toBeVisible();
   await expect(page.getByRole("group", { name: "Lock screen widget" })).toContainText(
     "1 due · Pay rent",
@@ -124,7 +115,7 @@ test("acceptance check 6: a weekly task due on a past Monday moves to the next M
   const ids = await account.seed(["Take out bins"]);
   const page = await openDevice({ ...ZONE, time: new Date(march(12, "10:00")) });
   const sheet = await openDetails(page, "Take out bins");
-  await pickDay(sheet, "Due date", "3");
+  await pickDay(sheet, "Due date", /\b3 March/);
   await sheet.getByRole("radio", { name: "Fixed schedule" }).click();
   await sheet.getByRole("radio", { name: "Weeks" }).click();
   await sheet.getByRole("checkbox", { name: "Monday" }).press("Space");
@@ -158,7 +149,7 @@ test("bad dates and intervals are refused, and nothing changes", async ({
     time: new Date(march(10)),
   });
   const sheet = await openDetails(page, "Trip");
-  await pickDay(sheet, "Due date", "11");
+  await pickDay(sheet, "Due date", /11 March/);
   await expect(sheet.getByRole("alert")).toHaveText("Due must be after start");
   await type(sheet, "Due time", "10:59");
   await expect(sheet.getByRole("alert")).toHaveText("Due must be after start");
@@ -188,7 +179,7 @@ test("a day picked by keyboard in Auckland as its clocks change is that day in N
   const opener = sheet.getByRole("button", { name: /^Due date:/ });
   for (const day of ["24", "25", "26"]) {
     await opener.press("Enter");
-    await sheet.getByRole("button", { name: day, exact: true }).press("Enter");
+    await button(sheet, new RegExp(`${day} September`)).press("Enter");
     await expect(opener).toBeFocused();
     await expect(opener).toContainText(`${day} Sep`);
   }
@@ -201,9 +192,9 @@ test("at its time a task turns overdue and reminds, and the reminder zooms to it
 }) => {
   const ids = await account.seed([{ content: "Dentist", ...dueAt(march(10, "11:00")) }]);
   const page = await withNotifications(openDevice, "granted");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(widget(page)).toContainText("Dentist");
-  await page.getByRole("tab", { name: "Outline" }).click();
+  await tab(page, "Outline").click();
   await expect(row(page, "Dentist")).toContainText("Due today, 11:00");
 
   await page.clock.fastForward("01:00:01");
@@ -222,7 +213,7 @@ test("reminders follow what another device completes, deletes and moves", async 
     names.map((content) => ({ content, ...dueAt(march(10, "11:00")) })),
   );
   const page = await withNotifications(openDevice, "granted");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(widget(page).getByRole("button")).toHaveCount(4);
 
   await account.write([
@@ -244,14 +235,10 @@ test("a device whose session is ended from elsewhere reminds no more", async ({
 }) => {
   await account.seed([{ content: "Dentist", ...dueAt(march(10, "11:00")) }]);
   const page = await withNotifications(openDevice, "granted");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(widget(page)).toContainText("Dentist");
 
-  const token = await page.evaluate(() => JSON.parse(localStorage.session).token);
-  await fetch(`${server.url}/auth/signout`, {
-    method: "POST",
-    headers: { authorization: `Bearer ${token}` },
-  });
+  await endSession(page, server);
   await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
   await page.clock.fastForward("02:00:00");
   expect(await shown(page)).toEqual([]);

@@ -1,8 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, tab } from "./support/page";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const bullets = (page) => page.getByRole("button", { name: /^Zoom into/ });
 
 async function importFile(page, name, content) {
@@ -33,7 +33,7 @@ test("acceptance check 10: invalid XML is not recognised, and nothing changes", 
   await expect(page.getByText("The XML is invalid at line 3")).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole("tab", { name: "Outline" }).click();
+  await tab(page, "Outline").click();
   await expect(button(page, "Sync: synced")).toBeVisible();
   await expect(bullets(page)).toHaveCount(2);
   expect((await account.pull()).items).toHaveLength(2);
@@ -53,7 +53,7 @@ test("acceptance check 11: the exported zip opens, with the outline as nested bu
   ]);
   const page = await openDevice();
   await expect(bullets(page)).toHaveCount(5);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   const zip = await exportZip(page);
 
   const unzip = (...args) => execFileSync("unzip", args, { encoding: "utf8" });
@@ -70,7 +70,7 @@ test("an import goes under one new item, is exported before it is sent, and is o
 }) => {
   const page = await openDevice({ time: "2027-03-10T12:00:00" });
   await expect(button(page, "Sync: synced")).toBeVisible();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await tab(page, "Settings").click();
   await expect(button(page, "Import")).toBeVisible();
   await page.context().setOffline(true);
   const opml =
@@ -80,7 +80,7 @@ test("an import goes under one new item, is exported before it is sent, and is o
   await importFile(page, "export.zip", readFileSync(await exportZip(page)));
   await expect(page.getByText("3 items imported")).toBeVisible();
 
-  await page.getByRole("tab", { name: "Outline" }).click();
+  await tab(page, "Outline").click();
   await expect(button(page, "Zoom into Imported 10 Mar 2027")).toHaveCount(3);
   await expect(button(page, "Zoom into Größe")).toHaveCount(2);
   await page.keyboard.press("Control+z");

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { ItemFields } from "@nested-list-notes/outline/model";
+import { dateFields } from "@nested-list-notes/outline/dates";
+import { type ItemFields, NO_CRITERIA } from "@nested-list-notes/outline/model";
 import type { PulledItem, PullReply } from "@nested-list-notes/sync/wire";
 
 export const PASSWORD = "seven amber bullets nest";
@@ -49,13 +50,17 @@ export class TestAccount {
   }
 
   /** Creates or changes items, parents first, as a device that has seen everything so far. */
-  async write(items: ({ id: string } & Partial<ItemFields>)[]): Promise<void> {
+  write(items: ({ id: string } & Partial<ItemFields>)[]): Promise<void> {
+    return this.push("item", items);
+  }
+
+  private async push(entity: string, records: { id: string }[]): Promise<void> {
     const { cursor: base } = await this.pull();
-    for (let from = 0; from < items.length; from += 5000) {
+    for (let from = 0; from < records.length; from += 5000) {
       const now = Date.now();
-      const changes = items.slice(from, from + 5000).map(({ id, ...fields }) => ({
+      const changes = records.slice(from, from + 5000).map(({ id, ...fields }) => ({
         id: randomUUID(),
-        entity: "item",
+        entity,
         entityId: id,
         payload: { ...fields, updatedAt: now },
         createdAt: now,
@@ -87,6 +92,19 @@ export class TestAccount {
     return Object.fromEntries(items.map((item) => [item.content, item.id]));
   }
 
+  /** Saves a search for each word, named after it, in that order. */
+  saveSearches(words: string[]): Promise<void> {
+    const search = (name: string, index: number) => ({
+      ...NO_CRITERIA,
+      id: randomUUID(),
+      name,
+      query: name,
+      sortKey: keyAt(index),
+      deleted: false,
+    });
+    return this.push("savedSearch", words.map(search));
+  }
+
   /** Every item that the server holds, deleted ones too. */
   async pull(): Promise<{ items: PulledItem[]; cursor: number }> {
     let items: PulledItem[] = [];
@@ -100,17 +118,12 @@ export class TestAccount {
 }
 
 function withWholeGroups<Fields extends object>(fields: Fields) {
-  const dates = {
-    startAt: null,
-    startHasTime: false,
-    startDay: null,
-    dueAt: null,
-    dueHasTime: false,
-    dueDay: null,
-  };
   return {
     ...("kind" in fields && { done: false, completedAt: null }),
-    ...(("dueAt" in fields || "startAt" in fields) && { ...dates, repeatRule: null }),
+    ...(("dueAt" in fields || "startAt" in fields) && {
+      ...dateFields(null, null),
+      repeatRule: null,
+    }),
     ...fields,
   };
 }

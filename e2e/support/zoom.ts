@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import { keyAt } from "./account";
 
+export { bullet } from "./organising";
+
 export const breadcrumb = (page: Page) => page.getByRole("navigation", { name: "Breadcrumb" });
 export const crumb = (page: Page, name: string) =>
   breadcrumb(page).getByRole("button", { name, exact: true });
-export const bullet = (page: Page, text: string) =>
-  page.getByRole("button", { name: `Zoom into ${text}`, exact: true });
 export const row = (page: Page, name: string) => page.getByRole("treeitem", { name, exact: true });
 export const title = (page: Page) => page.getByRole("heading", { level: 1 });
 export const sheet = (page: Page) => page.getByRole("dialog");
