@@ -42,13 +42,14 @@ beforeEach(async () => {
   b = await openDevice();
 });
 
-test("a remote edit to the row whose editor is open is not overwritten by the next key", async () => {
-  const base = a.cursor;
+test("a remote edit that was held back from the editor is not overwritten by the next key", async () => {
+  const release = a.holdPulls();
   b.write([edit("x", { content: "remote" })]);
   await sync(b, a);
   const notices = [];
   a.onNotices((news) => notices.push(...news));
-  a.write([edit("x", { content: "x, typed" })], { base });
+  a.write([edit("x", { content: "x, typed" })]);
+  release();
   await sync(a, b);
   expect(shown(b)).toEqual(["> remote", "> x, typed", "> y"]);
   expect(notices).toMatchObject([{ kind: "conflictCopy" }]);
@@ -163,5 +164,77 @@ describe("after a restore from an older backup", () => {
     await world.restore(backup);
     await sync(a, b);
     expect(shown(b)).toContain("> new");
+  });
+
+  test("an offline edit of a text that the backup lacked makes no copy", async () => {
+    const backup = await world.backUp();
+    b.write([edit("x", { content: "remote" })]);
+    await sync(b, a);
+    a.write([edit("x", { content: "remote, and more" })]);
+    await world.restore(backup);
+    await sync(a);
+    expect(shown(a)).toEqual(["> remote, and more", "> y"]);
+  });
+
+  test("a refused text that is retried keeps the text that was pulled beneath it", async () => {
+    const backup = await world.backUp();
+    a.write([edit("x", { content: TOO_LONG })]);
+    b.write([edit("x", { content: "remote" })]);
+    await sync(b, a);
+    await world.restore(backup);
+    await sync(a);
+    a.write([edit("x", { content: "short" })]);
+    a.retrySetAside();
+    await sync(a);
+    expect(shown(a)).toEqual(["> remote", "> short", "> y"]);
+  });
+
+  test("a refused delete that is retried spares what was pulled beneath it", async () => {
+    const backup = await world.backUp();
+    a.write([edit("x", { deleted: true, dueDay: "no day" })]);
+    b.write([create("child", "x")]);
+    await sync(b, a);
+    await world.restore(backup);
+    await sync(a);
+    a.write([edit("x", { dueDay: null })]);
+    a.retrySetAside();
+    await sync(a);
+    expect(a.status.state).toBe("synced");
+    expect(shown(a)).toEqual(["> x", "> y", "x > child"]);
+  });
+
+  test.each([
+    ["a new child", create("child", "x"), ["> x", "> y", "x > child"]],
+    ["typing", edit("x", { content: "typed" }), ["> typed", "> y"]],
+    ["a move", edit("y", { parentId: "x" }), ["> x", "x > y"]],
+  ])("%s that comes back revives a branch deleted without it", async (_, change, expected) => {
+    const backup = await world.backUp();
+    a.write([change]);
+    await sync(a);
+    await world.restore(backup);
+    b.write([edit("x", { deleted: true })]);
+    await sync(b, a);
+    expect(shown(a)).toEqual(expected);
+  });
+
+  test("a move into a deleted branch that comes back buries nothing typed since", async () => {
+    const backup = await world.backUp();
+    a.write([edit("y", { parentId: "x" }), edit("x", { deleted: true })]);
+    await sync(a);
+    await world.restore(backup);
+    b.write([create("child", "y")]);
+    await sync(b, a);
+    expect(shown(a)).toEqual(["> x", "x > y", "y > child"]);
+  });
+
+  test("a device that had not heard of a delete does not undo it", async () => {
+    const backup = await world.backUp();
+    a.write([create("child", "x")]);
+    await sync(a, b);
+    a.write([edit("x", { deleted: true })]);
+    await sync(a);
+    await world.restore(backup);
+    await sync(a, b);
+    expect(shown(b)).toEqual(["> y"]);
   });
 });

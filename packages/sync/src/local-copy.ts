@@ -2,9 +2,10 @@ import { makeItem } from "@nested-list-notes/outline/item";
 import { type Change, NO_CRITERIA, type Versioned } from "@nested-list-notes/outline/model";
 import type { Outline } from "@nested-list-notes/outline/outline";
 import { Overlay } from "./overlay";
-import { type DatedChange, rowsAfter, wholeGroups, withLatestValues } from "./payloads";
+import { type DatedChange, wholeGroups, withLatestValues } from "./payloads";
 import { type Gathered, mergeExtras, NO_EXTRAS, type PulledRows } from "./pulled";
 import { Queue } from "./queue";
+import { rowsAfter } from "./recovery";
 import type { DeviceStore, OpenedStore } from "./store/device-store";
 import type { Checkpoint } from "./store/row-store";
 import type { PendingChange } from "./wire";
@@ -96,10 +97,9 @@ export class LocalCopy {
   recover(epoch: string, restoredStamp: number): void {
     const stamp = Math.min(restoredStamp, this.checkpoint.cursor);
     const now = this.environment.now();
-    const pulledItem = (id: string) => this.overlay.pulledItem(id);
-    const lost = rowsAfter(stamp, this.outline.tree, pulledItem, this.store.rows.extras);
+    const lost = rowsAfter(stamp, this.overlay, this.store.rows.extras, this.queue.changes);
     this.queue.requeue(
-      lost.map((change) => ({ ...this.pending(change, stamp, now), recovered: true })),
+      lost.map((change) => ({ ...change, ...this.pending(change, stamp, now), recovered: true })),
       (change) => (change.recovered ? null : { ...change, base: Math.min(change.base, stamp) }),
     );
     this.advance({ epoch, cursor: stamp, refill: true });

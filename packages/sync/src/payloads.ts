@@ -1,12 +1,4 @@
-import {
-  type Change,
-  ITEM_GROUPS,
-  type Item,
-  SAVED_SEARCH_GROUPS,
-  type Versioned,
-} from "@nested-list-notes/outline/model";
-import type { Tree } from "@nested-list-notes/outline/tree";
-import type { PulledExtras } from "./pulled";
+import { type Change, ITEM_GROUPS, SAVED_SEARCH_GROUPS } from "@nested-list-notes/outline/model";
 import type { PendingChange } from "./wire";
 
 type Fields = Record<string, unknown>;
@@ -30,40 +22,6 @@ export function wholeGroups(change: Change, current: object, updatedAt: number):
     }
   }
   return payload;
-}
-
-function wholeRow(entity: Change["entity"], row: Versioned & { id: string }): DatedChange {
-  const change = { entity, entityId: row.id, payload: row } as Change;
-  return { ...change, payload: wholeGroups(change, row, row.updatedAt) } as DatedChange;
-}
-
-/** The pulled rows stamped after `stamp`, as changes that would make them again, parents first. */
-export function rowsAfter(
-  stamp: number,
-  tree: Tree,
-  pulledItem: (id: string) => Item | undefined,
-  { tags, savedSearches, user }: PulledExtras,
-): DatedChange[] {
-  const changes: DatedChange[] = [];
-  const visited = new Set<string>();
-  for (const node of tree.all()) {
-    const path: Item[] = [];
-    let item = pulledItem(node.item.id);
-    for (; item && !visited.has(item.id); item = pulledItem(item.parentId ?? "")) {
-      visited.add(item.id);
-      if (item.stamp > stamp) path.push(item);
-    }
-    for (const row of path.reverse()) {
-      const change = wholeRow("item", row);
-      if (row.conflictCopy) Object.assign(change.payload, { conflictCopy: true });
-      changes.push(change);
-    }
-  }
-  for (const tag of tags) if (tag.stamp > stamp) changes.push(wholeRow("tag", tag));
-  for (const row of savedSearches)
-    if (row.stamp > stamp) changes.push(wholeRow("savedSearch", row));
-  if (user && user.stamp > stamp) changes.push(wholeRow("user", user));
-  return changes;
 }
 
 /**

@@ -24,6 +24,8 @@ function change<Entity extends string, Fields extends z.ZodRawShape>(
     createdAt: stamp,
     base: stamp,
     recovered: z.boolean().optional(),
+    live: z.boolean().optional(),
+    unseen: z.boolean().optional(),
   });
 }
 

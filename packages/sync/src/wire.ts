@@ -16,8 +16,12 @@ export type PendingChange = Change & {
   createdAt: number;
   /** The device's cursor when it read the value that the user then changed. */
   base: number;
-  /** A row sent again after the server was restored from a backup. It revives nothing. */
+  /** A row sent again after the server was restored from a backup. */
   recovered?: boolean;
+  /** With `recovered`: neither the item nor an ancestor is deleted on the device. */
+  live?: boolean;
+  /** With `recovered`: it was pulled after the base of a change that the device still holds. */
+  unseen?: boolean;
 };
 
 export interface PushRequest {

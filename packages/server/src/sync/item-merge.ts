@@ -20,6 +20,11 @@ function byServer({ updatedAt, deviceId }: Version, stamp: number): Version {
   return { updatedAt, deviceId, stamp, writer: null };
 }
 
+/** A row that comes back from a branch which was deleted on its own device. */
+function isBuried({ recovered, live }: Write): boolean {
+  return Boolean(recovered && !live);
+}
+
 /** Merges one push's item changes into the tree, repairing whatever would lose work. */
 export class ItemMerge {
   private readonly found = new Map<string, Notice>();
@@ -42,8 +47,13 @@ export class ItemMerge {
       return;
     }
 
+    const before = { ...item.fields };
     const moves = "parentId" in payload || "sortKey" in payload;
     if (moves) this.move(item, payload, write);
+    const hasNewParent = item.fields.parentId !== before.parentId;
+    if (hasNewParent && isBuried(write) && this.holdsUnseenWork(item, write)) {
+      this.revive(id, { ...write, live: true });
+    }
     if (content !== undefined) await this.mergeText(item, content, write);
     this.mergePlainGroups(item, payload, write);
 
@@ -54,7 +64,13 @@ export class ItemMerge {
       if (item.fields.deleted) this.forgetLive(id);
       if (deleted) return;
     }
-    if (moves || content !== undefined || deleted === false) this.revive(id, write);
+    // A recovered row repeats all its groups, so only what it changes counts as work.
+    const isWork = write.recovered
+      ? hasNewParent ||
+        item.fields.content !== before.content ||
+        item.fields.deleted !== before.deleted
+      : moves || content !== undefined || deleted === false;
+    if (isWork) this.revive(id, write);
   }
 
   private notify(kind: Notice["kind"], itemId: ItemId): void {
@@ -165,7 +181,7 @@ export class ItemMerge {
   }
 
   private revive(id: ItemId, write: Write): void {
-    if (write.recovered) return;
+    if (isBuried(write)) return;
     let topmost: ParentId = null;
     let step: ParentId = id;
     for (; step !== null && !this.live.has(step); step = this.tree.parentOf(step)) {

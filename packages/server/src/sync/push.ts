@@ -13,11 +13,12 @@ import { WorkingTree } from "./working-tree";
 async function loadTree(trx: Db, userId: string, changes: PendingChange[]): Promise<WorkingTree> {
   const ids: string[] = [];
   let oldestDeleteBase = Number.POSITIVE_INFINITY;
-  for (const { entity, entityId, payload, base } of changes) {
+  for (const { entity, entityId, payload, base, recovered, live } of changes) {
     if (entity !== "item") continue;
     ids.push(entityId);
     if (payload.parentId) ids.push(payload.parentId);
-    if (payload.deleted) oldestDeleteBase = Math.min(oldestDeleteBase, base);
+    if (payload.deleted || (recovered && !live))
+      oldestDeleteBase = Math.min(oldestDeleteBase, base);
   }
   const tree = new WorkingTree(trx, userId);
   await tree.load(ids);
@@ -80,12 +81,13 @@ export async function applyPush(
   }
 
   for (const change of changes) {
-    const { id, payload, base, recovered } = change;
+    const { id, payload, base, recovered, live, unseen } = change;
     const { updatedAt } = payload;
     const stamp = nextStamp(user.last_stamp, now);
     user.last_stamp = stamp;
+    const writer = unseen ? null : deviceId;
     try {
-      await mergeChange(change, { updatedAt, deviceId, stamp, writer: deviceId, base, recovered });
+      await mergeChange(change, { updatedAt, deviceId, stamp, writer, base, recovered, live });
     } catch (error) {
       throw error instanceof Refusal ? error.naming(id) : error;
     }

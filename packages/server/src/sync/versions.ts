@@ -10,7 +10,7 @@ export interface Version {
 }
 
 /** An arriving change's version, with what its device had seen. */
-export interface Write extends Version, Pick<PendingChange, "base" | "recovered"> {}
+export interface Write extends Version, Pick<PendingChange, "base" | "recovered" | "live"> {}
 
 /** A record in memory. A group that was never written has no version. */
 export interface Entry<Fields> {

@@ -74,7 +74,7 @@ export async function simulate(world, seed) {
   const applied = new Set();
   // A backup and a device's store that are lost together do lose work, so a run has one or the other.
   const hasRestores = seed % 4 === 0;
-  const writer = new Writer(random, !hasRestores);
+  const writer = new Writer(random);
   let backup = null;
 
   /** Ends the device's request, or has it begin one. */
@@ -87,6 +87,11 @@ export async function simulate(world, seed) {
     if (config.data) pushes.push(config);
     if (fate === "lost") return reject(new Error("Lost on the way there"));
     if (fate === "busy") return resolve({ status: 503, data: {} });
+    if (fate === "refused" && config.data) {
+      pushes.pop();
+      const changeId = random.pick(config.data.changes).id;
+      return resolve({ status: 422, data: { changeId, message: "Refused" } });
+    }
     const reply = await world.http.request(config);
     if (config.data && reply.status === 200) applied.add(config);
     if (fate === "unanswered") return reject(new Error("Lost on the way back"));
@@ -153,6 +158,8 @@ export async function simulate(world, seed) {
       [3, () => Object.assign(device, { isOffline: !device.isOffline })],
       [1, () => Object.assign(device.storage, { isFull: !device.storage.isFull })],
       [2, () => pushes.length > 0 && repeat(random.pick(pushes.slice(-6)))],
+      [3, () => network(device, "refused")],
+      [1, () => device.editor || device.replica.retrySetAside()],
       [4, () => crash(device)],
       [2, () => (hasRestores ? backUpOrRestore() : erase(device))],
     ]);
@@ -162,6 +169,7 @@ export async function simulate(world, seed) {
   for (const device of devices) {
     device.storage.isFull = false;
     if (device.editor) writer.closeEditor(device);
+    device.replica.retrySetAside();
   }
   const newcomer = await newDevice();
   for (const device of [...devices, ...devices, ...devices, newcomer]) await sync(device);
@@ -182,8 +190,7 @@ export async function simulate(world, seed) {
     items.filter((item) => !reaches(item)),
     "every item can be reached from the root",
   ).toEqual([]);
-  // Rows that come back after a restore revive nothing, so they may end in Recently deleted.
-  const kept = new Set((hasRestores ? items : liveItems).flatMap(wordsOf));
+  const kept = new Set(liveItems.flatMap(wordsOf));
   expect(
     [...writer.owed].filter((word) => !kept.has(word)),
     "no word is lost",

@@ -13,11 +13,7 @@ export class Writer {
   lastWord = "";
   private count = 0;
 
-  constructor(
-    private readonly random,
-    /** Whether an editor may miss a pull. Its base covers that, but not across a restore. */
-    private readonly mayGoStale,
-  ) {}
+  constructor(private readonly random) {}
 
   edit(device) {
     if (device.editor) return this.closeEditor(device);
@@ -44,13 +40,7 @@ export class Writer {
           change(item.id, { content: this.newWord() });
         },
       ],
-      [
-        2,
-        () => {
-          const release = random.below(2) || !this.mayGoStale ? replica.holdPulls() : () => {};
-          device.editor = { item, base: replica.cursor, release };
-        },
-      ],
+      [2, () => Object.assign(device, { editor: { item, release: replica.holdPulls() } })],
       [
         4,
         () => {
@@ -86,11 +76,11 @@ export class Writer {
     ]);
   }
 
-  /** Writes back the text as it was read, whatever has been pulled since. */
+  /** Ends the word that was being composed, during which the app holds pulls back. */
   closeEditor(device) {
-    const { item, base, release } = device.editor;
+    const { item, release } = device.editor;
     const payload = { content: `${item.content} ${this.newWord()}` };
-    device.replica.write([{ entity: "item", entityId: item.id, payload }], { base });
+    device.replica.write([{ entity: "item", entityId: item.id, payload }]);
     device.editor = null;
     release();
   }
