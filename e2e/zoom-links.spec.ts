@@ -61,8 +61,9 @@ test("back and forward walk through zooms, tabs and pages, and the Outline tab g
     .or(page.getByRole("searchbox"))
     .first()
     .fill("level-3");
-  await page.getByTestId("result").click();
+  await page.getByTestId("result").press("Enter");
   await expect(page).toHaveURL("/item/level-3");
+  await expect(title(page)).toBeFocused();
   await page.goBack();
   await expect(tab(page, "Search")).toHaveAttribute("aria-selected", "true");
   await expect(page.getByTestId("result")).toBeVisible();

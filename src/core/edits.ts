@@ -22,8 +22,6 @@ function historyOf(outline: Outline): History {
 }
 
 interface PerformOptions {
-  /** The cursor at which the edited value was read, if that was earlier than now. */
-  base?: number;
   /** Marks typing: edits that follow closely with the same key are undone together. */
   coalesce?: string;
 }
@@ -41,7 +39,7 @@ function sparingZoomedFold(edit: Edit): Edit {
 /** The one way to change the outline. Answers whether the command had anything to do. */
 export function perform(
   command: (context: EditContext) => Edit | null,
-  { base, coalesce }: PerformOptions = {},
+  { coalesce }: PerformOptions = {},
 ): boolean {
   const { account } = useAccountStore.getState();
   if (!account) return false;
@@ -51,7 +49,7 @@ export function perform(
   const wanted = command({ tree, now, newId });
   if (!wanted) return false;
   const edit = sparingZoomedFold(wanted);
-  const write = (changes: Change[]) => replica.write(changes, { base });
+  const write = (changes: Change[]) => replica.write(changes);
   // Typing has moved the caret already, so its undo finds the place from the text.
   const caret = (coalesce === undefined && currentCaret()) || undefined;
   historyOf(outline).apply(edit, write, { now, caret, coalesce });

@@ -4,10 +4,11 @@ import { MOTION_MS, START_OFFSET, START_OPACITY, type ZoomTransitionProps } from
 
 const reducedMotion = matchMedia("(prefers-reduced-motion: reduce)");
 
-/** The cell that had the focus now shows another item, which the next shortcut would act on. */
+/** What had the focus is on the tab just left, or is a cell that now shows another item. */
 function handOverFocus(page: HTMLElement, { markId }: Arrival): void {
   const focused = document.activeElement as HTMLElement;
-  if (focused.isContentEditable || !(focused === document.body || page.contains(focused))) return;
+  const isLost = focused === document.body || focused.closest("[inert]");
+  if (focused.isContentEditable || !(isLost || page.contains(focused))) return;
   const heir = page.querySelector<HTMLElement>(markId ? `[data-item-id="${markId}"]` : "h1");
   // A ring would make the title look like a field after each tap that follows typing.
   if (heir) heir.focus({ preventScroll: true, focusVisible: markId ? undefined : false });
