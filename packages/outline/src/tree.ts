@@ -93,15 +93,11 @@ export class Tree {
     return this.liveItems(this.index.byTarget.get(id));
   }
 
-  tagged(tagId: string): Item[] {
-    return this.liveItems(this.index.byTag.get(tagId));
-  }
-
   /** The tags of live items, each with its count. */
   tagCounts(): Map<string, number> {
     const counts = new Map<string, number>();
-    for (const tagId of this.index.byTag.keys()) {
-      const count = this.tagged(tagId).length;
+    for (const [tagId, ids] of this.index.byTag) {
+      const count = this.liveItems(ids).length;
       if (count > 0) counts.set(tagId, count);
     }
     return counts;

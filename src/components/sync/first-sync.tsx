@@ -1,33 +1,21 @@
 import { useLingui } from "@lingui/react/macro";
+import type { Progress } from "@nested-list-notes/sync/exchange";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useAccountStore } from "@/stores/account-store";
 
-interface ProgressBarProps {
-  done: number;
-  total: number;
-}
-
-function ProgressBar({ done, total }: ProgressBarProps) {
+function Downloaded({ done, total }: Progress) {
   const { t, i18n } = useLingui();
   const [count, all] = [i18n.number(done), i18n.number(total)];
   return (
     <View className="gap-2">
-      <View
-        role="progressbar"
-        aria-label={t`Items downloaded`}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        className="h-1.5 overflow-hidden rounded-full bg-border"
-      >
-        <View className="h-full bg-accent" style={{ width: `${(100 * done) / (total || 1)}%` }} />
-      </View>
+      <ProgressBar label={t`Items downloaded`} done={done} total={total} />
       <Text variant="small" tone="muted" className="text-center">
         {t`${count} of ${all} items`}
       </Text>
@@ -58,7 +46,7 @@ export function FirstSync() {
         )}
       </View>
       <View className="-mt-6 min-h-28 gap-4 px-8">
-        {status?.progress ? <ProgressBar {...status.progress} /> : null}
+        {status?.progress ? <Downloaded {...status.progress} /> : null}
         <Button
           variant="quiet"
           label={t`Start writing meanwhile`}
