@@ -107,7 +107,15 @@ test("a page takes the focus, and going back returns it to the row that opened i
   await expect(field(page, "Display name")).toBeFocused();
   await page.keyboard.type("Me\n");
   await expect(button(page, /^Name.*Me/)).toBeFocused();
-  await press(page, "Shift+Tab", "Enter");
+  await activate(button(page, "Verify your address"));
+  await expect(field(page, "Code")).toBeFocused();
+  await page.keyboard.type("123\n");
+  await expect(page.getByRole("alert")).toContainText("8 digits");
+  await press(page, "4");
+  await expect(field(page, "Code")).toHaveValue("1234");
+  await activate(button(page, "Back"));
+  await expect(button(page, "Verify your address")).toBeFocused();
+  await activate(button(page, "Back"));
   await expect(button(page, /^Account, /)).toBeFocused();
 
   await tabTo(button(page, "Export"));

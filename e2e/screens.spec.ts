@@ -29,6 +29,14 @@ function inspector(page, theme) {
   };
 }
 
+/** The names of the controls on show that are too low for a thumb. */
+function lowControls() {
+  return [...document.querySelectorAll("button, input, [role=checkbox], [role=radio], [role=tab]")]
+    .filter((it) => it.checkVisibility() && !it.closest("[inert], [aria-hidden=true]"))
+    .filter((it) => it.getBoundingClientRect().height < 44)
+    .map((it) => it.ariaLabel ?? it.textContent);
+}
+
 async function fill(account) {
   const repeatRule = { id: "rule", mode: "schedule", interval: 1, unit: "week", weekdays: [1] };
   const due = { kind: "task", dueAt: Date.parse("2020-03-02T09:00Z"), dueHasTime: true };
@@ -50,6 +58,7 @@ async function visitScreens(page, theme) {
     await expect(heading).toBeVisible();
     await expect(page.getByRole("progressbar")).toHaveCount(0);
     await inspect(heading);
+    expect(await page.evaluate(lowControls)).toEqual([]);
   }
   await page.goto("/settings/account/recently-deleted");
   await button(page, "Erase Gone").click();

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
+import { ContactCard } from "@/components/account/contact-card";
 import { ContentCard } from "@/components/account/content-card";
-import { ContactCard, SignInCard } from "@/components/account/profile-cards";
+import { SignInCard } from "@/components/account/sign-in-card";
 import { Banner } from "@/components/ui/banner";
 import { Loaded } from "@/components/ui/loaded";
 import { Page } from "@/components/ui/page";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { CodeStep } from "@/components/account/code-step";
 import { EmailField } from "@/components/account/email-field";
 import { type AccountFormProps, FormPage } from "@/components/account/form-page";
-import { ProofField } from "@/components/account/proof-field";
+import { ProofField, useProofForm } from "@/components/account/proof-field";
 import { SubmitButton } from "@/components/account/submit-button";
 import { Text } from "@/components/ui/text";
 import { callAccount, changeAccount } from "@/core/account-calls";
@@ -22,7 +22,7 @@ function ConfirmStep({ email, onDone }: { email: string } & Pick<AccountFormProp
     <>
       <CodeStep
         form={form}
-        text={t`Enter the code that was sent to ${email}.`}
+        email={email}
         sendAgain={() => callAccount("POST", "/account/email/send", {})}
         onSubmit={submit}
       />
@@ -33,7 +33,7 @@ function ConfirmStep({ email, onDone }: { email: string } & Pick<AccountFormProp
 
 function EmailForm({ account, onDone }: AccountFormProps) {
   const { t } = useLingui();
-  const form = useForm(account.hasPassword ? { password: "" } : {});
+  const form = useProofForm(account);
   const [sentTo, setSentTo] = useState<string | null>(null);
   const { email } = account.user;
   const submit = () =>
@@ -45,7 +45,7 @@ function EmailForm({ account, onDone }: AccountFormProps) {
   return (
     <>
       <Text tone="muted">{t`Your address is ${email}. A code goes to the new address, and this one is told of the change.`}</Text>
-      <EmailField label={t`New e-mail`} {...form.field("email")} />
+      <EmailField label={t`New e-mail`} onSubmitEditing={submit} {...form.field("email")} />
       <ProofField account={account} form={form} onSubmit={submit} />
       <SubmitButton form={form} label={t`Continue`} onPress={submit} />
     </>

@@ -2,15 +2,14 @@ import { useLingui } from "@lingui/react/macro";
 import { changePasswordSchema } from "@nested-list-notes/sync/account-api";
 import { type AccountFormProps, FormPage } from "@/components/account/form-page";
 import { PasswordField } from "@/components/account/password-field";
-import { ProofField } from "@/components/account/proof-field";
+import { ProofField, useProofForm } from "@/components/account/proof-field";
 import { SubmitButton } from "@/components/account/submit-button";
 import { Text } from "@/components/ui/text";
 import { changeAccount } from "@/core/account-calls";
-import { useForm } from "@/hooks/use-form";
 
 function PasswordForm({ account, onDone }: AccountFormProps) {
   const { t } = useLingui();
-  const form = useForm(account.hasPassword ? { password: "" } : {});
+  const form = useProofForm(account);
   const submit = () =>
     form.submit(changePasswordSchema, async (body) => {
       await changeAccount("POST", "/account/password", body);

@@ -7,7 +7,7 @@ import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import UserRound from "lucide-react-native/icons/user-round";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { type AccountFormProps, FormPage } from "@/components/account/form-page";
-import { ProofField } from "@/components/account/proof-field";
+import { ProofField, useProofForm } from "@/components/account/proof-field";
 import { SubmitButton } from "@/components/account/submit-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -17,11 +17,10 @@ import { deleteAccount } from "@/core/account-calls";
 import { downloadAccount } from "@/core/account-content";
 import { useAction } from "@/hooks/use-action";
 import { useContentSummary } from "@/hooks/use-content-summary";
-import { useForm } from "@/hooks/use-form";
 
 function DeleteForm({ account }: AccountFormProps) {
   const { t } = useLingui();
-  const form = useForm(account.hasPassword ? { password: "" } : {});
+  const form = useProofForm(account);
   const { items } = useContentSummary();
   const download = useAction(downloadAccount);
   const submit = () => form.submit(proofSchema, deleteAccount);

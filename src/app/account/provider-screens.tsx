@@ -6,17 +6,16 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
 import Unlink from "lucide-react-native/icons/unlink";
 import { type AccountFormProps, FormPage } from "@/components/account/form-page";
-import { ProofField } from "@/components/account/proof-field";
+import { ProofField, useProofForm } from "@/components/account/proof-field";
 import { SubmitButton } from "@/components/account/submit-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageIntro } from "@/components/ui/page-intro";
 import { changeAccount, linkProvider } from "@/core/account-calls";
-import { useForm } from "@/hooks/use-form";
 
 function ProviderForm({ provider, account, onDone }: AccountFormProps & { provider: Provider }) {
   const { t } = useLingui();
   const { navigate } = useNavigation();
-  const form = useForm(account.hasPassword ? { password: "" } : {});
+  const form = useProofForm(account);
   const name = PROVIDER_NAMES[provider];
   const isLinked = account.identities.some((identity) => identity.provider === provider);
 

@@ -9,12 +9,7 @@ import { useForm } from "@/hooks/use-form";
 
 const sendCode = () => callAccount("POST", "/account/verify/send", {});
 
-function VerifyForm({
-  account: {
-    user: { email },
-  },
-  onDone,
-}: AccountFormProps) {
+function VerifyForm({ account, onDone }: AccountFormProps) {
   const { t } = useLingui();
   const form = useForm();
   const submit = () =>
@@ -24,12 +19,7 @@ function VerifyForm({
     });
   return (
     <>
-      <CodeStep
-        form={form}
-        text={t`Enter the code that was sent to ${email}.`}
-        sendAgain={sendCode}
-        onSubmit={submit}
-      />
+      <CodeStep form={form} email={account.user.email} sendAgain={sendCode} onSubmit={submit} />
       <SubmitButton form={form} label={t`Verify`} onPress={submit} />
       <Text variant="small" tone="muted">
         {t`The first code is sent when you create the account. A code lasts 10 minutes, so send again if it is older or never came.`}

@@ -38,7 +38,8 @@ function PasswordStep({ email }: { email: string }) {
     <>
       <CodeStep
         form={form}
-        text={t`If ${email} has an account, a code is on its way there. It lasts 10 minutes.`}
+        email={email}
+        mayBeUnknown
         sendAgain={() => requestReset(email)}
         onSubmit={submit}
       />

@@ -4,6 +4,7 @@ import { OTPInput, type SlotProps } from "input-otp-native";
 import { StyleSheet, View } from "react-native";
 import { FieldLabel, FieldNote } from "@/components/ui/field-text";
 import { Text } from "@/components/ui/text";
+import { hasMouse } from "@/lib/pointer";
 
 // The library's own fill uses `absoluteFillObject`, which React Native no longer has, and it hides
 // the input only on phones. Android offers no Paste on a view that is fully transparent.
@@ -54,6 +55,7 @@ export function CodeField({ error, onChangeText, onSubmitEditing }: CodeFieldPro
         clearTextOnFocus={false}
         pointerEvents={undefined}
         caretHidden
+        blurOnSubmit={!hasMouse}
         style={UNSEEN_INPUT}
         onChange={onChangeText}
         onSubmitEditing={onSubmitEditing}

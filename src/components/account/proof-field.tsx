@@ -6,11 +6,16 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { callAccount } from "@/core/account-calls";
 import { useAction } from "@/hooks/use-action";
-import type { Form } from "@/hooks/use-form";
+import { type Form, useForm } from "@/hooks/use-form";
 import { CodeStep } from "./code-step";
 import { PasswordField } from "./password-field";
 
 const sendCode = () => callAccount("POST", "/account/confirm/send", {});
+
+/** A form with a `ProofField`. The password starts as empty text, so that leaving it out is a fault. */
+export function useProofForm(account: Account): Form {
+  return useForm(account.hasPassword ? { password: "" } : {});
+}
 
 interface ProofFieldProps {
   account: Account;
@@ -34,14 +39,7 @@ export function ProofField({ account, form, label, onSubmit }: ProofFieldProps) 
     );
   }
   if (send.isSuccess) {
-    return (
-      <CodeStep
-        form={form}
-        text={t`Enter the code that was sent to ${email}.`}
-        sendAgain={sendCode}
-        onSubmit={onSubmit}
-      />
-    );
+    return <CodeStep form={form} email={email} sendAgain={sendCode} onSubmit={onSubmit} />;
   }
   return (
     <View className="gap-3">

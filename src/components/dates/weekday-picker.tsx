@@ -20,9 +20,9 @@ function Weekday({ date, isChosen, onPress }: WeekdayProps) {
       aria-checked={isChosen}
       aria-label={formatAs("weekday", date.getTime())}
       onPress={onPress}
-      className={`min-h-11 min-w-9 grow items-center justify-center rounded-lg border active:opacity-70 ${isChosen ? "border-accent bg-accent-soft" : "border-border bg-background"}`}
+      className={`min-h-11 grow items-center justify-center rounded-lg border active:opacity-70 ${isChosen ? "border-accent bg-accent-soft" : "border-border bg-background"}`}
     >
-      <Text variant="label" tone={isChosen ? "accent" : "plain"}>
+      <Text variant="label" tone={isChosen ? "accent" : "plain"} className="min-w-8 text-center">
         {formatAs("shortWeekday", date.getTime())}
       </Text>
     </Pressable>

@@ -67,10 +67,15 @@ function LockScreen({ view }: { view: WidgetView }) {
       <Text variant="caption" tone="muted" aria-hidden>
         {t`On an iPhone's lock screen`}
       </Text>
-      <Text numberOfLines={1}>
-        <Text variant="heading">{view.summary}</Text>
-        {view.next ? ` · ${view.next.title}` : null}
-      </Text>
+      <Text variant="heading">{view.summary}</Text>
+      {view.next ? (
+        <>
+          <Text numberOfLines={1}>{view.next.title}</Text>
+          <Text variant="small" tone="muted">
+            {view.next.when}
+          </Text>
+        </>
+      ) : null}
     </View>
   );
 }

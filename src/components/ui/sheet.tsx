@@ -1,23 +1,20 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-} from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
-import { type LayoutChangeEvent, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { holdFocus } from "@/lib/modal-focus";
 import { hideToast } from "@/lib/toast";
 import { useSheets } from "@/stores/sheet-store";
 import { IconButton } from "./icon-button";
-import { AboveKeyboard, findFocusedField } from "./keyboard";
+import { AboveKeyboard } from "./keyboard";
+import { SheetScroll } from "./sheet-scroll";
 import { Text } from "./text";
 
 const TALL = ["100%"];
-const HEADING_HEIGHT = 44;
 const SLIDE = { duration: 180 };
 
 interface SheetProps {
@@ -48,40 +45,6 @@ function SheetGrip() {
     <View className="items-center py-2">
       <View className="h-1 w-9 rounded-full bg-border" />
     </View>
-  );
-}
-
-interface SheetScrollProps {
-  /** Stays in view. */
-  heading: ReactNode;
-  children: ReactNode;
-}
-
-function SheetScroll({ heading, children }: SheetScrollProps) {
-  const { bottom } = useSafeAreaInsets();
-  const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const content = useRef<View>(null);
-  // The keyboard shortens the sheet, which may leave the focused field below its end.
-  const showFocusedField = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    findFocusedField(content.current, (fieldEnd) =>
-      scroller.current?.scrollTo({
-        y: Math.max(0, HEADING_HEIGHT + fieldEnd - layout.height),
-        animated: false,
-      }),
-    );
-  return (
-    <BottomSheetScrollView
-      ref={scroller}
-      stickyHeaderIndices={[0]}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: bottom + 16 }}
-      onLayout={showFocusedField}
-    >
-      {heading}
-      <View ref={content} collapsable={false} className="gap-4 px-4 pt-1 web:**:scroll-mt-13">
-        {children}
-      </View>
-    </BottomSheetScrollView>
   );
 }
 
