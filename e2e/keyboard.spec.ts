@@ -78,6 +78,20 @@ test("Details takes a date from the calendar, drops a tag and gives the focus ba
   await expect(button(page, "Details of Rent")).toBeFocused();
 });
 
+test("after a delete from Details, the focus is on the row above", async ({
+  account,
+  openDevice,
+}) => {
+  await account.seed(["a", "b", "c"]);
+  const page = await openDevice();
+  for (const text of ["b", "c"]) {
+    await activate(button(page, `Details of ${text}`));
+    await activate(button(page, "Delete"));
+    await expect(button(page, "Details of a")).toBeFocused();
+  }
+  await expectOutline(account, "a");
+});
+
 test("saved searches are reordered, renamed and run", async ({ account, openDevice }) => {
   await account.saveSearches(["A", "B", "C"]);
   const page = await openDevice({ path: "/search" });

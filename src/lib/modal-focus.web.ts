@@ -5,7 +5,8 @@ const open: HTMLElement[] = [];
 
 export function holdFocus(view: View | null, dismiss: () => void): () => void {
   const sheet = view as unknown as HTMLElement;
-  const opener = document.activeElement as HTMLElement | null;
+  const opener = document.activeElement as HTMLElement;
+  const waysBack = waysBackTo(opener);
   open.push(sheet);
   if (!sheet.contains(opener)) sheet.focus({ preventScroll: true });
 
@@ -23,11 +24,26 @@ export function holdFocus(view: View | null, dismiss: () => void): () => void {
   return () => {
     window.removeEventListener("keydown", onKey, true);
     open.splice(open.indexOf(sheet), 1);
-    // Whatever the sheet led to may have taken the focus already.
     queueMicrotask(() => {
-      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+      for (const { stop, itemId } of waysBack) {
+        // Whatever the sheet led to may have taken the focus already.
+        if (document.activeElement !== document.body) return;
+        if (itemIdOf(stop) === itemId) stop.focus({ preventScroll: true });
+      }
     });
   };
+}
+
+/** The list reuses a row's elements for other items. */
+function itemIdOf(element: HTMLElement): string | undefined {
+  return element.closest<HTMLElement>("[data-item-id]")?.dataset.itemId;
+}
+
+/** The opener, then the buttons before it, for when the sheet deletes what it was opened from. */
+function waysBackTo(opener: HTMLElement) {
+  const buttons = [...document.querySelectorAll<HTMLElement>("button")];
+  const before = buttons.slice(0, Math.max(0, buttons.indexOf(opener))).reverse();
+  return [opener, ...before].map((stop) => ({ stop, itemId: itemIdOf(stop) }));
 }
 
 function keepTabInside(sheet: HTMLElement, event: KeyboardEvent): void {
