@@ -132,3 +132,22 @@ test("the wheel scrolls the outline from the margin beside it", async ({ account
   await page.mouse.wheel(0, 1200);
   await expect(row(page, "row 40")).toBeInViewport();
 });
+
+test("the arrows walk and fold rows, past the edge of the view", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write([...chain(2), ...siblings(60, "level-2")]);
+  const page = await openDevice();
+  await row(page, "level-1").press("ArrowDown");
+  await page.keyboard.press("ArrowLeft");
+  await expect(row(page, "row 1")).toBeHidden();
+  await page.keyboard.press("ArrowRight");
+  for (let number = 1; number <= 30; number++) {
+    await expect(page.locator(`[data-item-id=row-${number}]`)).toBeAttached();
+    await page.keyboard.press("ArrowDown");
+  }
+  await page.keyboard.press("ArrowUp");
+  await expect(row(page, "row 29")).toBeFocused();
+  await expect(row(page, "row 29")).toBeInViewport();
+});

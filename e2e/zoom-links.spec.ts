@@ -43,6 +43,11 @@ test("an unknown id and another account's read alike, and an item shows once it 
   await account.write(chain(1));
   await expect(title(page)).toHaveText("level-1");
 
+  await page.goto("/item/row-1");
+  await expect(page.getByText("Item not found")).toBeVisible();
+  await page.goto("/");
+  await expect(title(page)).toHaveText("level-1");
+
   await page.goto("/no/such/page");
   await expect(breadcrumb(page)).toBeVisible();
 });

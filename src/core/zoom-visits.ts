@@ -8,7 +8,7 @@ import { trail } from "@/lib/trail";
 import { type OpenAccount, useAccountStore } from "@/stores/account-store";
 import { type Arrival, useZoom } from "@/stores/zoom-store";
 import { currentCaret, startEditing, stopEditing } from "./editing";
-import { ZoomMemory } from "./zoom-memory";
+import { type Visit, ZoomMemory } from "./zoom-memory";
 
 const MAX_RECENT = 20;
 const MAX_REMEMBERED_ANCESTORS = 100;
@@ -43,11 +43,17 @@ export function lastPlaceIn(zoomId: ParentId) {
   return open?.memory.lastPlaceIn(zoomId);
 }
 
+/** A link that led nowhere is no place to come back to. */
+function note(visit: Omit<Visit, "key">): void {
+  const exists = visit.zoomId === null || open?.tree.isLive(visit.zoomId);
+  if (exists) open?.memory.note({ ...visit, key: shownKey });
+}
+
 /** Notes the scroll position and the caret, for back, forward and the next start. */
 export function rememberVisit(): void {
   const { zoomId, arrival, viewport } = useZoom.getState();
   const place = viewport ? viewport.place() : arrival.place;
-  open?.memory.note({ key: shownKey, zoomId, place, caret: currentCaret() ?? undefined });
+  note({ zoomId, place, caret: currentCaret() ?? undefined });
 }
 
 /** As `rememberVisit`, without the delay: the app may not run again. */
@@ -68,8 +74,7 @@ export function arrive(zoomId: ParentId, arrival: Arrival): void {
         ? recentIds
         : [zoomId, ...recentIds.filter((id) => id !== zoomId)].slice(0, MAX_RECENT),
   }));
-  if (!open) return;
-  open.memory.note({ key: shownKey, zoomId, place: arrival.place });
+  note({ zoomId, place: arrival.place });
   followTree();
 }
 

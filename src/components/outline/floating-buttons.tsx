@@ -30,7 +30,7 @@ export function FloatingButtons({ margin }: { margin: number }) {
         role="button"
         aria-label={t`Add item`}
         onPress={addToPage}
-        className="h-14 w-14 items-center justify-center rounded-full bg-primary shadow-md active:opacity-80"
+        className="h-14 w-14 items-center justify-center rounded-full bg-primary shadow-md web:outline-offset-2! active:opacity-80"
       >
         <Icon icon={Plus} size={26} color="primary-foreground" />
       </Pressable>

@@ -1,11 +1,11 @@
 import type { KeyboardEvent, MouseEvent } from "react";
-import { startEditing } from "@/core/editing";
 import type {
   InlineButtonProps,
   InlineLinkProps,
   InlineReferenceProps,
   RowFrameProps,
 } from "./control-props";
+import { onRowKey } from "./row-keys";
 import { bulletMiddle, INDENT_STEP, indentOf } from "./row-metrics";
 
 const GUIDES = `repeating-linear-gradient(to right, var(--border) 0 1px, transparent 0 ${INDENT_STEP}px)`;
@@ -23,11 +23,6 @@ function indentation(level: number) {
 
 export function RowFrame(props: RowFrameProps) {
   const { itemId, label, level, expanded, className, indentLevel, shift, children } = props;
-  const editOnReturn = (event: KeyboardEvent) => {
-    if (event.key !== "Enter" || event.target !== event.currentTarget) return;
-    event.preventDefault();
-    startEditing({ itemId, offset: Infinity });
-  };
   return (
     <div
       role="treeitem"
@@ -38,7 +33,7 @@ export function RowFrame(props: RowFrameProps) {
       data-item-id={itemId}
       className={`group/row flex ${className}`}
       style={{ ...indentation(indentLevel), translate: shift === 0 ? undefined : `${shift}px` }}
-      onKeyDown={editOnReturn}
+      onKeyDown={(event) => onRowKey(event, itemId, expanded)}
     >
       {children}
     </div>
