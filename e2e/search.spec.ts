@@ -66,7 +66,8 @@ test("a saved search that is held at an edge scrolls a long list", async ({
     const grip = await gripOf(page, from);
     await touch.down(grip);
     await touch.moveTo({ x: grip.x, y });
-    await expect(button(page, end)).toBeInViewport({ ratio: 1 });
+    // The held row comes fully into view only once the list has scrolled to its end.
+    for (const name of [end, "S1"]) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
     await touch.up();
     await expect(savedRows(page).nth(to)).toHaveText("S1");
   }
