@@ -36,7 +36,9 @@ test("the type and the tags are changed in Details", async ({ account, openDevic
   await field.fill("#Größe");
   await field.press("Enter");
   await details.getByRole("button", { name: "Remove tag #old" }).click();
-  await expectOutline(account, "Paint #größe");
+  await field.fill("typed-only");
+  await details.getByRole("button", { name: "Close" }).click();
+  await expectOutline(account, "Paint #größe #typed-only");
   expect((await account.pull()).items).toMatchObject([{ kind: "task" }]);
 });
 

@@ -1,5 +1,6 @@
-import { type ComponentProps, useEffect, useEffectEvent, useState } from "react";
+import { type ComponentProps, useState } from "react";
 import { Field } from "@/components/ui/field";
+import { useOnClose } from "@/hooks/use-on-close";
 
 interface DraftFieldProps extends ComponentProps<typeof Field> {
   value: string;
@@ -17,9 +18,7 @@ export function DraftField({ value, onCommit, className, ...field }: DraftFieldP
     const error = current.text === value ? null : onCommit(current.text);
     setDraft(error ? { ...current, error } : null);
   }
-  // Closing the sheet removes the field without a blur.
-  const commitOnClose = useEffectEvent(commit);
-  useEffect(() => () => commitOnClose(), []);
+  useOnClose(commit);
 
   return (
     <Field

@@ -12,6 +12,7 @@ import { Field } from "@/components/ui/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { perform } from "@/core/edits";
+import { useOnClose } from "@/hooks/use-on-close";
 
 interface TagsEditorProps {
   item: Item;
@@ -25,9 +26,10 @@ export function TagsEditor({ item }: TagsEditorProps) {
   const addButton = useRef<View>(null);
 
   const write = (content: string) =>
-    perform(() =>
-      content === item.content ? null : { changes: [changeItem(item.id, { content })] },
-    );
+    perform(({ tree }) => {
+      const applies = tree.isLive(item.id) && content !== item.content;
+      return applies ? { changes: [changeItem(item.id, { content })] } : null;
+    });
 
   const add = () => {
     if (name.trim() === "") return;
@@ -37,6 +39,7 @@ export function TagsEditor({ item }: TagsEditorProps) {
     write(content);
     setName("");
   };
+  useOnClose(add);
 
   const remove = (tag: string) => {
     // The chip is about to go, and would take the keyboard's focus with it.
