@@ -182,13 +182,27 @@ describe("refusals", () => {
     ["a cut zip", zip.subarray(0, -30), { kind: "damagedZip" }],
     ["another zip", zipSync({ "notes.txt": strToU8("x") }), { kind: "noOutlineInZip" }],
     ["a zip that unpacks to too much", bomb, { kind: "tooLarge" }],
-    ["a zip that hides its size", claiming(100), { kind: "cutShort" }],
+    ["a zip that hides its size", claiming(100), { kind: "damagedZip" }],
   ])("%s", (_, file, problem) => {
     const outline = new Outline();
     expect(() => importRows(file, outline)).toThrow(
       expect.objectContaining({ problem: expect.objectContaining(problem) }),
     );
     expect(outline.tree.size).toBe(0);
+  });
+
+  test.each([0, 6])("no damaged byte in a zip of level %i changes the text", (level) => {
+    const file = strToU8(opml('<outline text="Pay 1500 by Friday"/>'));
+    const whole = zipSync({ "outline.opml": file }, { level });
+    const outcomes = new Set();
+    for (let at = 4; at < whole.length; at++) {
+      try {
+        outcomes.add(lines(whole.with(at, whole[at] ^ 1)).join());
+      } catch (error) {
+        outcomes.add(error.problem.kind);
+      }
+    }
+    expect(outcomes).toEqual(new Set(["Pay 1500 by Friday", "damagedZip", "noOutlineInZip"]));
   });
 
   test.each(["workflowy.opml", "export-v1.json"])("%s is refused wherever it is cut", (name) => {

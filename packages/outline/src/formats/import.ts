@@ -22,12 +22,13 @@ export interface ImportPlan extends Omit<Imported, "items"> {
 }
 
 /** Goes by the content, since a file's name says little. */
-function readFile(bytes: Uint8Array): Job<Imported> {
+function* readFile(bytes: Uint8Array): Job<Imported> {
   if (bytes.length > MAX_IMPORT_BYTES) throw new ImportError({ kind: "tooLarge" });
-  const text = decodeFile(isZip(bytes) ? outlineInZip(bytes) : bytes);
+  const text = decodeFile(isZip(bytes) ? yield* stage(outlineInZip(bytes), 0, 0.1) : bytes);
+  yield 0.1;
   const first = /\S/.exec(text)?.[0];
-  if (first === "<") return readOpml(text);
-  if (first === "{" || first === "[") return readJson(text);
+  if (first === "<") return yield* stage(readOpml(text), 0.1, 1);
+  if (first === "{" || first === "[") return yield* stage(readJson(text), 0.1, 1);
   throw new ImportError({ kind: first ? "unknownFormat" : "empty" });
 }
 
