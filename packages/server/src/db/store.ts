@@ -1,7 +1,7 @@
 import type { Db } from "./schema";
 import type { WakeUps } from "./wake-ups";
 
-/** An open, migrated database. The queries are the same on both kinds; this is all that differs. */
+/** An open, migrated database. The two kinds differ only in this and in `bulk.ts`. */
 export interface Store {
   db: Db;
   wakeUps: WakeUps;

@@ -1,6 +1,7 @@
 import type { PendingChange, PushRequest } from "@nested-list-notes/sync/wire";
+import { sql } from "kysely";
+import { tableOf } from "../db/bulk";
 import type { Db } from "../db/schema";
-import { batches } from "./rows";
 
 /** Far longer than a repeated request can be under way. */
 const MARGIN_MS = 7 * 24 * 60 * 60 * 1000;
@@ -12,16 +13,12 @@ export async function claimChanges(
   { deviceId, changes }: PushRequest,
   stamp: number,
 ): Promise<PendingChange[]> {
-  const claimed = new Set<string>();
-  for (const batch of batches(changes)) {
-    const rows = await trx
-      .insertInto("applied_changes")
-      .values(batch.map(({ id }) => ({ user_id: userId, device_id: deviceId, id, stamp })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning("id")
-      .execute();
-    for (const { id } of rows) claimed.add(id);
-  }
+  const ids = changes.map(({ id }) => [id]);
+  const { rows } = await sql<{ id: string }>`
+    insert into applied_changes (user_id, device_id, stamp, id)
+    select ${userId}, ${deviceId}, ${stamp}, value->>0 from ${tableOf(trx, ids)} where true
+    on conflict do nothing returning id`.execute(trx);
+  const claimed = new Set(rows.map(({ id }) => id));
 
   // A device pulls only with an empty queue, so it never again sends what was stamped before its
   // base. That lets the table forget, however long a device stays away.

@@ -4,6 +4,7 @@ import {
   type SavedSearchFields,
 } from "@nested-list-notes/outline/model";
 import { sql } from "kysely";
+import { isAmong, tableOf } from "../db/bulk";
 import type { Db, Entity, RecordRow } from "../db/schema";
 import type { Entry, Version } from "./versions";
 
@@ -12,7 +13,7 @@ export interface StoredItem extends ItemFields {
   erased: boolean;
 }
 
-export interface FieldsOf {
+interface FieldsOf {
   item: StoredItem;
   tag: { name: string; color: string | null };
   savedSearch: SavedSearchFields;
@@ -36,7 +37,7 @@ const ITEM_DEFAULTS: Omit<StoredItem, "content" | "parentId" | "sortKey"> = {
   erased: false,
 };
 
-export const BLANK: FieldsOf = {
+const BLANK: FieldsOf = {
   item: { content: "", parentId: null, sortKey: "a0", ...ITEM_DEFAULTS },
   tag: { name: "", color: null },
   savedSearch: { name: "", ...NO_CRITERIA, sortKey: "a0", deleted: false },
@@ -51,35 +52,30 @@ type PackedVersion = [number, string, number, string | null, ...groups: string[]
 
 function packVersions(versions: Entry<unknown>["versions"]): PackedVersion[] {
   const packed = new Map<Version, PackedVersion>();
-  for (const [group, version] of Object.entries(versions)) {
+  for (const group in versions) {
+    const version = versions[group];
     if (!version) continue;
     const { updatedAt, deviceId, stamp, writer } = version;
-    if (!packed.has(version)) packed.set(version, [updatedAt, deviceId, stamp, writer]);
-    packed.get(version)?.push(group);
+    const known = packed.get(version);
+    if (known) known.push(group);
+    else packed.set(version, [updatedAt, deviceId, stamp, writer, group]);
   }
   return [...packed.values()].sort((a, b) => b[0] - a[0]);
 }
 
-export function toRow(userId: string, entity: Entity, entry: Entry<object>): RecordRow {
+/** In the order in which `saveEntries` reads them. */
+function toColumns(entity: Entity, entry: Entry<object>): unknown[] {
   const { id, stamp } = entry;
+  const fields = entry.fields as Record<string, unknown>;
   const versions = packVersions(entry.versions);
   const [updatedAt = 0, deviceId = ""] = versions[0] ?? [];
   const body: Record<string, unknown> = { id, updatedAt, deviceId, stamp };
   const defaults: Record<string, unknown> = entity === "item" ? ITEM_DEFAULTS : {};
-  for (const [name, value] of Object.entries(entry.fields)) {
-    if (value !== defaults[name]) body[name] = value;
+  for (const name in fields) {
+    if (fields[name] !== defaults[name]) body[name] = fields[name];
   }
-  return {
-    user_id: userId,
-    entity,
-    id,
-    parent_id: (body.parentId as string | undefined) ?? null,
-    deleted: body.deleted ? 1 : 0,
-    erased: body.erased ? 1 : 0,
-    stamp,
-    body: JSON.stringify(body),
-    versions: JSON.stringify(versions),
-  };
+  const flags = [body.deleted ? 1 : 0, body.erased ? 1 : 0];
+  return [id, body.parentId, ...flags, stamp, JSON.stringify(body), JSON.stringify(versions)];
 }
 
 export function toEntry<E extends Entity>(
@@ -98,7 +94,7 @@ export function toEntry<E extends Entity>(
 
 const BATCH_SIZE = 1000;
 
-/** Both databases limit the parameters of one statement. */
+/** Keeps each statement small. */
 export function* batches<Value>(values: readonly Value[]): Generator<Value[]> {
   for (let from = 0; from < values.length; from += BATCH_SIZE) {
     yield values.slice(from, from + BATCH_SIZE);
@@ -130,7 +126,7 @@ export async function loadEntries<E extends Entity>(
       .select(["body", "versions"])
       .where(ownedBy(userId))
       .where("entity", "=", entity as Entity)
-      .where("id", "in", batch)
+      .where(isAmong(db, "id", batch))
       .execute();
     for (const row of rows) entries.push(toEntry(entity, row));
   }
@@ -144,19 +140,15 @@ export async function saveEntries(
   entries: readonly Entry<object>[],
 ): Promise<void> {
   for (const batch of batches(entries)) {
-    await db
-      .insertInto("records")
-      .values(batch.map((entry) => toRow(userId, entity, entry)))
-      .onConflict((conflict) =>
-        conflict.columns(["id", "user_id", "entity"]).doUpdateSet((eb) => ({
-          parent_id: eb.ref("excluded.parent_id"),
-          deleted: eb.ref("excluded.deleted"),
-          erased: eb.ref("excluded.erased"),
-          stamp: eb.ref("excluded.stamp"),
-          body: eb.ref("excluded.body"),
-          versions: eb.ref("excluded.versions"),
-        })),
-      )
-      .execute();
+    const rows = batch.map((entry) => toColumns(entity, entry));
+    // Without the `where`, SQLite reads `on conflict` as part of a join.
+    await sql`
+      insert into records (user_id, entity, id, parent_id, deleted, erased, stamp, body, versions)
+      select ${userId}, ${entity}, value->>0, value->>1, cast(value->>2 as integer),
+        cast(value->>3 as integer), cast(value->>4 as bigint), value->>5, value->>6
+      from ${tableOf(db, rows)} where true
+      on conflict (id, user_id, entity) do update set
+        parent_id = excluded.parent_id, deleted = excluded.deleted, erased = excluded.erased,
+        stamp = excluded.stamp, body = excluded.body, versions = excluded.versions`.execute(db);
   }
 }

@@ -1,5 +1,6 @@
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
 import { sql } from "kysely";
+import { isAmong } from "../db/bulk";
 import type { Db } from "../db/schema";
 import {
   batches,
@@ -92,7 +93,7 @@ export class WorkingTree {
     for (const entry of entries) this.hold(entry);
     const deletedIds: ItemId[] = [];
     for (const batch of batches([...new Set(entries.map(({ fields }) => fields.parentId))])) {
-      const starts = batch.filter((id) => id !== null && !this.parents.has(id));
+      const starts = batch.filter((id): id is ItemId => id !== null && !this.parents.has(id));
       if (starts.length === 0) continue;
       for (const { id, parent_id, deleted } of await this.readPaths(starts)) {
         if (this.parents.has(id)) continue;
@@ -105,11 +106,11 @@ export class WorkingTree {
   }
 
   /** Subqueries, not a join, which PostgreSQL may turn into a scan of the table for each level. */
-  private async readPaths(starts: ParentId[]) {
+  private async readPaths(starts: ItemId[]) {
     const items = sql`records where ${ownedBy(this.userId)} and entity = 'item'`;
     const { rows } = await sql<{ id: ItemId; parent_id: ParentId; deleted: number }>`
       with recursive path as (
-        select id, parent_id, deleted from ${items} and id in (${sql.join(starts)})
+        select id, parent_id, deleted from ${items} and ${isAmong(this.db, "id", starts)}
         union
         select
           parent_id,
