@@ -75,7 +75,7 @@ function Step({ by, icon, label, disabled }: StepProps) {
       label={label}
       disabled={disabled}
       onPress={() => zoomToSibling(by)}
-      className={`h-11 w-11 items-center justify-center rounded-full ${disabled ? "opacity-40" : "hover:bg-muted active:bg-muted"}`}
+      className={`h-11 w-11 items-center justify-center rounded-full hover:bg-muted active:bg-muted ${disabled ? "opacity-40 web:pointer-events-none" : ""}`}
     >
       <Icon icon={icon} />
     </Tap>

@@ -74,7 +74,7 @@ export function CardRow({
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
-      className={`${ROW} web:focus-visible:rounded-lg ${disabled ? "opacity-50" : "hover:bg-muted active:bg-muted"}`}
+      className={`${ROW} web:focus-visible:rounded-lg hover:bg-muted active:bg-muted ${disabled ? "opacity-50 web:pointer-events-none" : ""}`}
     >
       {content}
     </Pressable>
