@@ -7,8 +7,6 @@ import type { Store } from "./store";
 import { WakeUps } from "./wake-ups";
 
 const KEPT_STATEMENTS = 300;
-/** Longer ones are bulk statements, which seldom come twice. */
-const KEPT_SQL_LENGTH = 2000;
 
 /** Kysely prepares each query anew, which takes longer than running most of them. */
 function keepingStatements(database: Sqlite.Database): SqliteDatabase {
@@ -18,7 +16,7 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
     prepare(text) {
       if (kept.size > KEPT_STATEMENTS) kept.clear();
       const statement = kept.get(text) ?? database.prepare(text);
-      if (text.length <= KEPT_SQL_LENGTH) kept.set(text, statement);
+      kept.set(text, statement);
       return statement;
     },
   };

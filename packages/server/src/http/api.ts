@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { sql } from "kysely";
 import { z } from "zod";
 import { authenticate } from "../account/authenticate";
+import { PUBLIC } from "../account/context";
 import { accountRoutes } from "../account/routes";
 import type { Services } from "../services";
 import { syncRoutes } from "../sync/routes";
@@ -40,7 +41,7 @@ export const api: FastifyPluginAsyncZod<ApiOptions> = async (app, { services, pa
   app.get(
     "/health",
     {
-      config: { public: true },
+      config: PUBLIC,
       schema: {
         summary: "Check that the server and its database answer",
         response: { 200: z.object({ status: z.literal("ok") }) },
@@ -51,10 +52,8 @@ export const api: FastifyPluginAsyncZod<ApiOptions> = async (app, { services, pa
       return { status: "ok" as const };
     },
   );
-  app.get(
-    "/openapi.json",
-    { config: { public: true }, schema: { summary: "Get this document" } },
-    async () => app.swagger(),
+  app.get("/openapi.json", { config: PUBLIC, schema: { summary: "Get this document" } }, async () =>
+    app.swagger(),
   );
   await app.register(accountRoutes, { services });
   await app.register(syncRoutes, { services, pageSize });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { PullQuery } from "@nested-list-notes/sync/wire";
-import { readUser } from "../account/users";
+import { readUser, updateUser } from "../account/users";
 import type { Db } from "../db/schema";
 import { lockUser, type UserRow } from "../db/stamps";
 import { ApiError } from "../errors";
@@ -11,7 +11,7 @@ export async function beginEpoch(trx: Db, user: UserRow): Promise<void> {
     .insertInto("past_epochs")
     .values({ user_id: user.id, epoch: user.epoch, stamp: user.last_stamp })
     .execute();
-  await trx.updateTable("users").set({ epoch: randomUUID() }).where("id", "=", user.id).execute();
+  await updateUser(trx, user.id, { epoch: randomUUID() });
 }
 
 /** Tells a device from which stamp on the server lacks what the device may hold. */

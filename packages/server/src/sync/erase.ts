@@ -1,4 +1,6 @@
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
+import { updateUser } from "../account/users";
+import { isAmong } from "../db/bulk";
 import type { Db } from "../db/schema";
 import { lockUser, nextStamp } from "../db/stamps";
 import { ApiError } from "../errors";
@@ -33,7 +35,7 @@ async function childrenOf(trx: Db, userId: string, ids: ItemId[]): Promise<ItemI
       .selectFrom("records")
       .select("id")
       .where(ownedBy(userId))
-      .where("parent_id", "in", batch)
+      .where(isAmong(trx, "parent_id", batch))
       .execute();
     for (const { id } of rows) children.push(id);
   }
@@ -71,7 +73,7 @@ export async function eraseItems(trx: Db, userId: string, ids: ItemId[], now: nu
     orphan.stamp = stamp = nextStamp(stamp, now);
   }
   await saveEntries(trx, userId, "item", orphans);
-  await trx.updateTable("users").set({ last_stamp: stamp }).where("id", "=", userId).execute();
+  await updateUser(trx, userId, { last_stamp: stamp });
 }
 
 export async function eraseBranches(trx: Db, userId: string, tops: ItemId[], now: number) {

@@ -1,5 +1,6 @@
 import { SAVED_SEARCH_GROUPS } from "@nested-list-notes/outline/model";
 import type { Notice, PendingChange, PushRequest } from "@nested-list-notes/sync/wire";
+import { updateUser } from "../account/users";
 import type { Db, Entity } from "../db/schema";
 import { lockUser, nextStamp } from "../db/stamps";
 import { claimChanges } from "./applied-changes";
@@ -97,10 +98,6 @@ export async function applyPush(
   await saveEntries(trx, userId, "tag", [...tags.values()]);
   await saveEntries(trx, userId, "savedSearch", [...searches.values()]);
   const { last_stamp, stamp, theme, theme_updated_at, theme_device_id } = user;
-  await trx
-    .updateTable("users")
-    .set({ last_stamp, stamp, theme, theme_updated_at, theme_device_id })
-    .where("id", "=", userId)
-    .execute();
+  await updateUser(trx, userId, { last_stamp, stamp, theme, theme_updated_at, theme_device_id });
   return items.notices;
 }
