@@ -44,7 +44,7 @@ export function zoomOut(options?: ZoomOptions): void {
 export function zoomSibling(by: -1 | 1): ItemId | undefined {
   const { zoomId } = useZoom.getState();
   const tree = useAccountStore.getState().account?.tree;
-  const item = zoomId !== null && tree?.isLive(zoomId) ? tree.get(zoomId) : undefined;
+  const item = tree?.getLive(zoomId);
   return item && tree?.childrenOf(item.parentId)[tree.indexOf(item) + by]?.item.id;
 }
 

@@ -11,7 +11,7 @@ export function usePageTitle(): void {
   const zoomId = useZoom((state) => state.zoomId);
   const arrival = useZoom((state) => state.arrival);
   const title = useTree((tree) => {
-    const item = zoomId !== null && tree.isLive(zoomId) ? tree.get(zoomId) : undefined;
+    const item = tree.getLive(zoomId);
     return item ? itemLabel(tree, item) : null;
   });
 

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { MAX_SEARCH_NAME_LENGTH } from "./commands/saved-searches";
+import { MAX_INTERVAL } from "./repeat";
 import { cleanText } from "./rich-text/clean";
 import { normalizeTag } from "./rich-text/tags";
 
@@ -42,7 +44,7 @@ export function list<Entry extends z.ZodType>(entry: Entry, max: number) {
 const repeatRule = z.object({
   id: idSchema,
   mode: z.enum(["schedule", "afterComplete"]),
-  interval: z.int().min(1).max(365),
+  interval: z.int().min(1).max(MAX_INTERVAL),
   unit: z.enum(["day", "week", "month"]),
   weekdays: list(z.int().min(0).max(6), 7).optional(),
   endAt: instant.optional(),
@@ -78,7 +80,7 @@ export const tagFields = z.object({
 });
 
 export const savedSearchFields = z.object({
-  name: text(1, 60),
+  name: text(1, MAX_SEARCH_NAME_LENGTH),
   query: text(0, 100_000),
   tagIds: list(tagId, 1000),
   tagMode: z.enum(["all", "any"]),

@@ -59,3 +59,5 @@ export function makeItem(id: string, fields: Partial<ItemRecord>, previous?: Ite
     stamp: fields.stamp ?? old.stamp,
   };
 }
+
+export const BLANK_ITEM = makeItem("", {});

@@ -148,6 +148,13 @@ export type Change =
   | { entity: "savedSearch"; entityId: string; payload: Partial<SavedSearchFields> }
   | { entity: "user"; entityId: string; payload: { theme: Theme } };
 
+export const GROUPS_OF: Record<Change["entity"], readonly (readonly string[])[]> = {
+  item: Object.values(ITEM_GROUPS),
+  savedSearch: Object.values(SAVED_SEARCH_GROUPS),
+  tag: [["color"]],
+  user: [["theme"]],
+};
+
 /** Siblings and saved searches sort by key, then by id, bytewise. */
 export function compareOrder(
   a: { sortKey: string; id: string },

@@ -1,5 +1,5 @@
 import { makeItem } from "./item";
-import { type Change, ITEM_GROUPS, type ItemId, type ParentId, SAVED_SEARCH_GROUPS } from "./model";
+import { type Change, GROUPS_OF, type ItemId, type ParentId } from "./model";
 import type { Outline } from "./outline";
 import type { Tree } from "./tree";
 import { walk } from "./tree-node";
@@ -21,12 +21,6 @@ export interface Reversal {
   /** The text of each item that the edit added. */
   added: Map<ItemId, string>;
 }
-
-const GROUPS: Record<Entity, readonly (readonly string[])[]> = {
-  item: Object.values(ITEM_GROUPS),
-  savedSearch: Object.values(SAVED_SEARCH_GROUPS),
-  tag: [["color"]],
-};
 
 function read(outline: Outline, entity: Entity, id: string): Fields | undefined {
   if (entity === "item") return outline.tree.get(id);
@@ -61,7 +55,7 @@ export function reversalOf(outline: Outline, changes: readonly Change[]): Revers
       ...difference.after,
       ...(stored ? payload : { deleted: false }),
     };
-    for (const group of GROUPS[entity]) {
+    for (const group of GROUPS_OF[entity]) {
       if (
         group.every((field) => isSame(found[field], left[field]) && !(field in difference.after))
       ) {
@@ -85,7 +79,7 @@ function untouchedGroups(
   const stored = read(outline, entity, entityId);
   const payload: Fields = {};
   if (!stored) return payload;
-  for (const group of GROUPS[entity]) {
+  for (const group of GROUPS_OF[entity]) {
     if (!group.every((field) => field in after && isSame(stored[field], after[field]))) continue;
     for (const field of group) payload[field] = before[field];
   }

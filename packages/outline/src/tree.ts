@@ -61,6 +61,12 @@ export class Tree {
     return this.nodes.get(id)?.live ?? false;
   }
 
+  /** The item, unless it or an ancestor is deleted. Root is no item. */
+  getLive(id: ParentId): Item | undefined {
+    const node = id === null ? undefined : this.nodes.get(id);
+    return node?.live ? node.item : undefined;
+  }
+
   /** The list itself, which later changes may alter. */
   childrenOf(id: ParentId): readonly TreeNode[] {
     return (id === null ? this.top : this.nodes.get(id))?.children ?? LEAF;

@@ -1,4 +1,5 @@
 import type { ItemChange, ItemId } from "./model";
+import { diffText } from "./rich-text/diff";
 import { flatText, parseContent } from "./rich-text/spans";
 import type { Tree } from "./tree";
 
@@ -20,11 +21,7 @@ export function itemToShow(tree: Tree, changes: readonly ItemChange[]): ItemId |
 
 /** The caret's offset at the end of what differs, once `oldContent` has become `newContent`. */
 export function endOfDifference(oldContent: string, newContent: string): number {
-  const was = flatText(parseContent(oldContent));
-  const is = flatText(parseContent(newContent));
-  let start = 0;
-  while (start < was.length && was[start] === is[start]) start++;
-  let end = is.length;
-  for (let at = was.length; at > start && end > start && was[at - 1] === is[end - 1]; at--) end--;
-  return end;
+  const textOf = (content: string) => flatText(parseContent(content));
+  const { start, text } = diffText(textOf(oldContent), textOf(newContent));
+  return start + text.length;
 }

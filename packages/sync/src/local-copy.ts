@@ -1,4 +1,4 @@
-import { makeItem } from "@nested-list-notes/outline/item";
+import { BLANK_ITEM } from "@nested-list-notes/outline/item";
 import { type Change, NO_CRITERIA, type Versioned } from "@nested-list-notes/outline/model";
 import type { Outline } from "@nested-list-notes/outline/outline";
 import { Overlay } from "./overlay";
@@ -15,7 +15,7 @@ export interface Environment {
   newId(): string;
 }
 
-const DEFAULTS = { item: makeItem("", {}), savedSearch: NO_CRITERIA, tag: {}, user: {} };
+const DEFAULTS = { item: BLANK_ITEM, savedSearch: NO_CRITERIA, tag: {}, user: {} };
 
 /** An edit made after seeing another wins over it, whatever the clocks say. */
 function timeAfter(seen: Versioned | null | undefined, now: number): number {
@@ -49,7 +49,7 @@ export class LocalCopy {
     return this.store.rows.checkpoint;
   }
 
-  write(changes: readonly Change[], base = this.checkpoint.cursor): void {
+  write(changes: readonly Change[]): void {
     const now = this.environment.now();
     const pending = changes.map((change) => {
       const current = this.currentOf(change);
@@ -57,7 +57,7 @@ export class LocalCopy {
       const payload = wholeGroups(change, current ?? DEFAULTS[change.entity], updatedAt);
       const made = this.pending(
         { entity: change.entity, entityId: change.entityId, payload } as DatedChange,
-        Math.min(base, this.checkpoint.cursor),
+        this.checkpoint.cursor,
         now,
       );
       this.overlay.lay(made);

@@ -1,21 +1,14 @@
-import { type Change, ITEM_GROUPS, SAVED_SEARCH_GROUPS } from "@nested-list-notes/outline/model";
+import { type Change, GROUPS_OF } from "@nested-list-notes/outline/model";
 import type { PendingChange } from "./wire";
 
 type Fields = Record<string, unknown>;
 export type DatedChange = Change & { payload: { updatedAt: number } };
 
-const GROUPS: Record<Change["entity"], readonly (readonly string[])[]> = {
-  item: Object.values(ITEM_GROUPS),
-  savedSearch: Object.values(SAVED_SEARCH_GROUPS),
-  tag: [["color"]],
-  user: [["theme"]],
-};
-
 /** The groups that `change` touches, with the fields that it leaves out taken from `current`. */
 export function wholeGroups(change: Change, current: object, updatedAt: number): Fields {
   const given = change.payload as Fields;
   const payload: Fields = { updatedAt };
-  for (const group of GROUPS[change.entity]) {
+  for (const group of GROUPS_OF[change.entity]) {
     if (!group.some((field) => given[field] !== undefined)) continue;
     for (const field of group) {
       payload[field] = given[field] === undefined ? (current as Fields)[field] : given[field];

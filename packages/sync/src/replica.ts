@@ -88,14 +88,11 @@ export class Replica {
     return this.copy.queue.setAside;
   }
 
-  /**
-   * Applies, journals and queues `changes`, all or nothing. Parents come before their children.
-   * `base` is the cursor at which the changed values were read, if that was before now.
-   */
-  write(changes: readonly Change[], { base }: { base?: number } = {}): void {
+  /** Applies, journals and queues `changes`, all or nothing. Parents come before their children. */
+  write(changes: readonly Change[]): void {
     if (this.closed) throw new Error("This account is no longer open");
     if (changes.length === 0) return;
-    this.copy.write(changes, base);
+    this.copy.write(changes);
     this.edited();
   }
 

@@ -14,7 +14,7 @@ import { TagsEditor } from "./tags-editor";
 
 export function DetailsSheet({ itemId, onClose }: SheetProps<"details">) {
   const { t } = useLingui();
-  const item = useTree((tree) => (tree.isLive(itemId) ? tree.get(itemId) : undefined));
+  const item = useTree((tree) => tree.getLive(itemId));
   const title = useItemLabel(itemId);
 
   // Another device may delete the item while this is open.

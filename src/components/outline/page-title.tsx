@@ -30,7 +30,7 @@ interface TitleProps {
 
 function Title({ onEdited }: TitleProps) {
   const zoomId = useZoom((state) => state.zoomId);
-  const item = useTree((tree) => (zoomId && tree.isLive(zoomId) ? tree.get(zoomId) : undefined));
+  const item = useTree((tree) => tree.getLive(zoomId));
   const text = useItemLabel(zoomId);
   const last = useRef(item);
   useLayoutEffect(() => {

@@ -24,8 +24,8 @@ export function pasteLines(
   lines: readonly PastedLine[],
   rootId: ParentId,
 ): Edit | null {
-  const item = tree.get(id);
-  if (!item || !tree.isLive(id)) return null;
+  const item = tree.getLive(id);
+  if (!item) return null;
   const spans = parseContent(item.content);
   const before = sliceSpans(spans, 0, range.start);
   const after = sliceSpans(spans, range.end);

@@ -1,14 +1,10 @@
 import type { Edit, EditContext } from "../edit";
-import type { Item, ItemChange, ItemId, ParentId } from "../model";
+import type { ItemChange, ItemId, ParentId } from "../model";
 import type { Tree } from "../tree";
 import { walk } from "../tree-node";
 import { changeItem, placeAt } from "./placement";
 
 const END = Number.POSITIVE_INFINITY;
-
-function liveItem(tree: Tree, id: ItemId): Item | undefined {
-  return tree.isLive(id) ? tree.get(id) : undefined;
-}
 
 function canHoldItems(tree: Tree, id: ParentId): boolean {
   return id === null || tree.isLive(id);
@@ -41,7 +37,7 @@ export function moveTo(
   parentId: ParentId,
   index = END,
 ): Edit | null {
-  const item = liveItem(tree, id);
+  const item = tree.getLive(id);
   if (!item || !canHoldItems(tree, parentId)) return null;
   if (item.parentId === parentId) {
     const last = tree.childrenOf(parentId).length - 1;
@@ -56,7 +52,7 @@ export function moveTo(
 /** Makes the item the last child of its previous sibling. The zoomed item, `rootId`, stays put. */
 export function indent(context: EditContext, id: ItemId, rootId: ParentId = null): Edit | null {
   const { tree } = context;
-  const item = liveItem(tree, id);
+  const item = tree.getLive(id);
   if (!item || id === rootId) return null;
   const previous = tree.childrenOf(item.parentId)[tree.indexOf(item) - 1];
   return previous ? moveTo(context, id, previous.item.id) : null;
@@ -75,13 +71,13 @@ export function moveAmongSiblings(
   step: -1 | 1,
   rootId: ParentId = null,
 ): Edit | null {
-  const item = liveItem(context.tree, id);
+  const item = context.tree.getLive(id);
   if (!item || id === rootId) return null;
   return moveTo(context, id, item.parentId, context.tree.indexOf(item) + step);
 }
 
 export function setCollapsed({ tree }: EditContext, id: ItemId, collapsed: boolean): Edit | null {
-  const item = liveItem(tree, id);
+  const item = tree.getLive(id);
   if (!item || item.collapsed === collapsed) return null;
   return { changes: [changeItem(id, { collapsed })] };
 }

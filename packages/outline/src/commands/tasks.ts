@@ -19,25 +19,21 @@ function editOf(id: ItemId, payload: Partial<ItemFields>): Edit {
   return { changes: [changeItem(id, payload)] };
 }
 
-function liveItem({ tree }: EditContext, id: ItemId): Item | undefined {
-  return tree.isLive(id) ? tree.get(id) : undefined;
-}
-
 /** Takes back a completion, given the item as it was before. */
 export function undoCompletion(context: EditContext, before: Item): Edit | null {
-  if (!liveItem(context, before.id)) return null;
+  if (!context.tree.isLive(before.id)) return null;
   const dates = Object.fromEntries(ITEM_GROUPS.dates.map((field) => [field, before[field]]));
   return editOf(before.id, { ...OPEN_TASK, ...dates });
 }
 
 export function setKind(context: EditContext, id: ItemId, kind: Item["kind"]): Edit | null {
-  const item = liveItem(context, id);
+  const item = context.tree.getLive(id);
   return item && item.kind !== kind ? editOf(id, { ...OPEN_TASK, kind }) : null;
 }
 
 /** Makes a note a task, reopens a done task, and completes an open one or moves it to its next dates. */
 export function toggleDone(context: EditContext, id: ItemId): Edit | null {
-  const item = liveItem(context, id);
+  const item = context.tree.getLive(id);
   if (!item) return null;
   if (item.kind === "note" || item.done) return editOf(id, { ...OPEN_TASK });
   const { now } = context;
@@ -79,7 +75,7 @@ function patchedRule(context: EditContext, item: Item, patch: DatesPatch): Repea
 
 /** A first due date or repeat makes a note a task, and a first schedule with no date is due today. */
 export function setDates(context: EditContext, id: ItemId, patch: DatesPatch): Edit | null {
-  const item = liveItem(context, id);
+  const item = context.tree.getLive(id);
   if (!item || datesProblem(item, patch)) return null;
   const { start, due } = patchedDates(item, patch);
   const startsSchedule = patch.repeat?.mode === "schedule" && item.repeatRule?.mode !== "schedule";

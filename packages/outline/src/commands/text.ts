@@ -21,8 +21,8 @@ export function setText(
 /** What Return does in a row. The text in `range` goes. */
 export function splitItem(context: EditContext, id: ItemId, range: TextRange): Edit | null {
   const { tree, newId } = context;
-  const item = tree.get(id);
-  if (!item || !tree.isLive(id)) return null;
+  const item = tree.getLive(id);
+  if (!item) return null;
   const spans = parseContent(item.content);
   const before = toContent(sliceSpans(spans, 0, range.start));
   const after = toContent(sliceSpans(spans, range.end));
@@ -60,8 +60,8 @@ export function joinItems(
   aboveId: ItemId,
   id: ItemId,
 ): Edit | JoinObstacle | null {
-  const [above, item] = [tree.get(aboveId), tree.get(id)];
-  if (!above || !item || !tree.isLive(aboveId) || !tree.isLive(id)) return null;
+  const [above, item] = [tree.getLive(aboveId), tree.getLive(id)];
+  if (!above || !item) return null;
 
   const isBlankRow = above.content === "" && tree.childrenOf(aboveId).length === 0;
   const isBare = item.content === "" && !obstacleToRemoving(tree, item);

@@ -2,6 +2,7 @@ import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { dateFields, dateOf, dayOf, isDueBeforeStart, type LocalDate } from "../dates";
 import type { Item, ItemDates, RepeatRule } from "../model";
+import { endDayOf } from "../repeat";
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const ISO_DATE = /^\d{4}-\d\d-\d\d(T|$)/;
@@ -24,11 +25,12 @@ export function readPeriod(first: string, last?: string): Partial<ItemDates> | n
   return last ? readDates(first, last) : readDates(undefined, first);
 }
 
-function writeRepeat({ mode, interval, unit, weekdays, endAt, endDay }: RepeatRule): string {
+function writeRepeat(rule: RepeatRule): string {
+  const { mode, interval, unit, weekdays } = rule;
   const period = `${interval} ${unit}${interval > 1 ? "s" : ""}`;
   let text = mode === "schedule" ? `every ${period}` : `${period} after completion`;
   if (weekdays?.length) text += ` on ${weekdays.map((day) => WEEKDAYS[day]).join(", ")}`;
-  const end = endDay ?? (endAt === undefined ? null : dayOf(endAt));
+  const end = endDayOf(rule);
   return end ? `${text} until ${end}` : text;
 }
 

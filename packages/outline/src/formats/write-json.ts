@@ -1,10 +1,9 @@
 import { criteriaOf } from "../commands/saved-searches";
-import { makeItem } from "../item";
+import { BLANK_ITEM } from "../item";
 import { ITEM_GROUPS, type Item } from "../model";
 import { JSON_FORMAT, JSON_VERSION } from "./json-format";
 import type { Snapshot } from "./snapshot";
 
-const BLANK = makeItem("", {});
 /** Left out where they are at their default. */
 const OPTIONAL_FIELDS = [
   ...ITEM_GROUPS.status,
@@ -24,7 +23,7 @@ function itemRecord(item: Item): object {
   const record: Record<string, unknown> = { id, parentId, content };
   if (tagIds.length > 0) record.tagIds = tagIds;
   for (const field of OPTIONAL_FIELDS)
-    if (item[field] !== BLANK[field]) record[field] = item[field];
+    if (item[field] !== BLANK_ITEM[field]) record[field] = item[field];
   return record;
 }
 

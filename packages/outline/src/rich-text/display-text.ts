@@ -13,7 +13,7 @@ const MAX_REFERENCE_LENGTH = 200;
 
 /** The target's own words on one line. Its references are left out, so a cycle is harmless. */
 export function referenceText(tree: Tree, id: ItemId, words = ENGLISH): string {
-  const target = tree.isLive(id) ? tree.get(id) : undefined;
+  const target = tree.getLive(id);
   if (!target) return words.deleted;
   const isCut = target.plainText.length > MAX_REFERENCE_LENGTH;
   const text = target.plainText

@@ -1,5 +1,5 @@
-import { makeItem } from "@nested-list-notes/outline/item";
-import type { Item, ItemRecord } from "@nested-list-notes/outline/model";
+import { BLANK_ITEM, makeItem } from "@nested-list-notes/outline/item";
+import { ITEM_GROUPS, type Item, type ItemRecord } from "@nested-list-notes/outline/model";
 import { parseStored } from "./storage";
 
 /** A column of values that repeat: each is stored once, and so is held in memory once. */
@@ -22,20 +22,11 @@ interface Chunk {
   others: Repeating<Partial<ItemRecord>>;
 }
 
-const BLANK = makeItem("", {});
 const OTHER_FIELDS = [
-  "kind",
-  "done",
-  "completedAt",
-  "collapsed",
-  "startAt",
-  "startHasTime",
-  "startDay",
-  "dueAt",
-  "dueHasTime",
-  "dueDay",
-  "repeatRule",
-  "deleted",
+  ...ITEM_GROUPS.status,
+  ...ITEM_GROUPS.collapsed,
+  ...ITEM_GROUPS.dates,
+  ...ITEM_GROUPS.deleted,
   "conflictCopy",
 ] as const;
 
@@ -57,7 +48,7 @@ function differences(column: number[]): number[] {
 }
 
 function otherFields(item: Item): string {
-  const fields = OTHER_FIELDS.filter((field) => item[field] !== BLANK[field]);
+  const fields = OTHER_FIELDS.filter((field) => item[field] !== BLANK_ITEM[field]);
   if (fields.length === 0) return "{}";
   return JSON.stringify(Object.fromEntries(fields.map((field) => [field, item[field]])));
 }

@@ -20,18 +20,17 @@ function* slices<T>(list: readonly T[], size: number): Generator<T[]> {
   for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
 }
 
-/** Cuts `list` into runs of at most `maxCount` entries and, unless of one entry, `maxChars`. */
+/** Cuts `list` into runs of at most `maxCount` entries and, unless of one entry, `VALUE_CHARS`. */
 export function* runs<T>(
   list: Iterable<T>,
   charsOf: (entry: T) => number,
   maxCount: number,
-  maxChars = VALUE_CHARS,
 ): Generator<T[]> {
   let run: T[] = [];
   let chars = 0;
   for (const entry of list) {
     const size = charsOf(entry);
-    if (run.length > 0 && (run.length === maxCount || chars + size > maxChars)) {
+    if (run.length > 0 && (run.length === maxCount || chars + size > VALUE_CHARS)) {
       yield run;
       run = [];
       chars = 0;
