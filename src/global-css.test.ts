@@ -7,7 +7,7 @@ import { loadStyleSheet } from "../test/support/phone-styles";
 const GROUNDS = ["background", "card", "muted"];
 const TAGS = ["amber", "green", "blue", "violet", "rose", "slate"];
 const TEXT_ON_GROUND = [
-  ...["foreground", "muted-foreground", "accent", "destructive", "success"].flatMap((text) =>
+  ...["foreground", "muted-foreground", "accent", "destructive"].flatMap((text) =>
     GROUNDS.map((ground) => [text, ground]),
   ),
   ...TAGS.flatMap((name) =>

@@ -21,7 +21,6 @@
   --color-accent-soft: var(--accent-soft);
   --color-destructive: var(--destructive);
   --color-destructive-soft: var(--destructive-soft);
-  --color-success: var(--success);
   --color-tag-amber: var(--tag-amber);
   --color-tag-amber-soft: var(--tag-amber-soft);
   --color-tag-green: var(--tag-green);
@@ -72,7 +71,6 @@
   --accent-soft: #f9eccd;
   --destructive: #b62020;
   --destructive-soft: #fbe6e4;
-  --success: #1e6736;
   --tag-amber: #714c14;
   --tag-amber-soft: #f6ebda;
   --tag-green: #147133;
@@ -101,7 +99,6 @@
   --accent-soft: #3e321e;
   --destructive: #f18383;
   --destructive-soft: #371f1f;
-  --success: #77c58b;
   --tag-amber: #e9c896;
   --tag-amber-soft: #403626;
   --tag-green: #96e9b1;

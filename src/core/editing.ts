@@ -44,7 +44,7 @@ export type EditedText = NonNullable<ReturnType<typeof editedText>>;
 export function editedText() {
   const { itemId, anchor, head } = useEditing.getState();
   const { account } = useAccountStore.getState();
-  const item = itemId !== null && account?.tree.isLive(itemId) && account.tree.get(itemId);
+  const item = account?.tree.getLive(itemId);
   if (!account || !item) return null;
   const spans = parseContent(item.content);
   const length = lengthOf(spans);

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { showToast } from "@/lib/toast";
 import { useAccountStore } from "@/stores/account-store";
 
-/** Long enough for the start, and the editor's script, to be over. */
+/** Long enough for the start, with its second script, to be over. */
 const START_MS = 2000;
 
 async function reload(): Promise<void> {

@@ -8,6 +8,7 @@ import { trail } from "@/lib/trail";
 import { type OpenAccount, useAccountStore } from "@/stores/account-store";
 import { type Arrival, useZoom } from "@/stores/zoom-store";
 import { currentCaret, startEditing, stopEditing } from "./editing";
+import { whileAccountOpen } from "./follow-account";
 import { type Visit, ZoomMemory } from "./zoom-memory";
 
 const MAX_RECENT = 20;
@@ -172,11 +173,5 @@ export function forgetRequestedZoom(): void {
 
 /** Gives each account that opens its starting visit. */
 export function followAccounts(): void {
-  const enterIfOpen = (account: OpenAccount | null) => (account ? enter(account) : undefined);
-  let leave = enterIfOpen(useAccountStore.getState().account);
-  useAccountStore.subscribe(({ account }, before) => {
-    if (account === before.account) return;
-    leave?.();
-    leave = enterIfOpen(account);
-  });
+  whileAccountOpen(enter);
 }

@@ -1,4 +1,4 @@
-/** The colours that global.css defines. */
+/** The colours that global.css defines, apart from the tags'. */
 export type ColorToken =
   | "background"
   | "foreground"
@@ -12,6 +12,4 @@ export type ColorToken =
   | "accent"
   | "accent-soft"
   | "destructive"
-  | "destructive-soft"
-  | "success"
-  | `tag-${"amber" | "green" | "blue" | "violet" | "rose" | "slate"}${"" | "-soft"}`;
+  | "destructive-soft";

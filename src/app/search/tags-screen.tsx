@@ -15,6 +15,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { openSearch } from "@/core/search";
+import { useTagColor } from "@/hooks/use-tag-color";
 import { type TagCount, useTagCounts } from "@/hooks/use-tag-counts";
 
 interface TagRowProps extends TagCount {
@@ -23,6 +24,7 @@ interface TagRowProps extends TagCount {
 
 function TagRow({ id, count, onColor }: TagRowProps) {
   const { t } = useLingui();
+  const color = useTagColor(id);
   const items = plural(count, { one: "# item", other: "# items" });
   return (
     <View className="w-full max-w-page flex-row items-center self-center px-2">
@@ -32,7 +34,7 @@ function TagRow({ id, count, onColor }: TagRowProps) {
         onPress={() => openSearch({ tagIds: [id] })}
         className="min-h-12 flex-1 flex-row items-center justify-between gap-3 rounded-lg px-3 hover:bg-card active:bg-card"
       >
-        <TagChip tagId={id} large />
+        <TagChip label={`#${id}`} color={color} />
         <Text variant="small" tone="muted" className="shrink-0">
           {items}
         </Text>

@@ -8,8 +8,8 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { perform } from "@/core/edits";
-import { itemLabel } from "@/core/item-label";
 import { zoomTo } from "@/core/zoom";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { useTree } from "@/hooks/use-tree";
 import { formatAs } from "@/lib/date-format";
 import { excerpt } from "@/lib/excerpt";
@@ -22,14 +22,10 @@ interface DeletedRowProps {
 
 export function DeletedRow({ branch: { top, named, size }, onErase }: DeletedRowProps) {
   const { t } = useLingui();
-  const text = useTree((tree) => itemLabel(tree, named));
-  const parentName = useTree((tree) => {
-    const parent = top.parentId === null ? undefined : tree.get(top.parentId);
-    return parent && excerpt(itemLabel(tree, parent));
-  });
+  const text = useItemLabel(named.id);
+  const place = excerpt(useItemLabel(top.parentId));
   const isInDeleted = useTree((tree) => top.parentId !== null && !tree.isLive(top.parentId));
   const name = excerpt(text);
-  const place = parentName ?? t`Root`;
   const items = plural(size, { one: "# item", other: "# items" });
   const day = formatAs("dayInYear", top.updatedAt);
 

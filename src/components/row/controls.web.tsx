@@ -1,4 +1,5 @@
 import type { KeyboardEvent, MouseEvent } from "react";
+import { zoomPath } from "@/lib/paths";
 import type {
   InlineButtonProps,
   InlineLinkProps,
@@ -55,7 +56,7 @@ export function InlineReference({ id, className, onPress, children }: InlineRefe
     onPress();
   };
   return (
-    <a data-ref={id} href={onPress && `/item/${id}`} className={className} onClick={follow}>
+    <a data-ref={id} href={onPress && zoomPath(id)} className={className} onClick={follow}>
       {children}
     </a>
   );

@@ -4,8 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
-import { itemLabel } from "@/core/item-label";
-import { useTree } from "@/hooks/use-tree";
+import { useItemLabel } from "@/hooks/use-item-label";
 import { excerpt } from "@/lib/excerpt";
 import { setCriteria, useSearch } from "@/stores/search-store";
 import { useZoom } from "@/stores/zoom-store";
@@ -18,10 +17,7 @@ interface BranchChipProps {
 
 function BranchChip({ branchId, isHeld }: BranchChipProps) {
   const { t } = useLingui();
-  const branch = useTree((tree) => {
-    const item = tree.get(branchId);
-    return item ? excerpt(itemLabel(tree, item)) : "";
-  });
+  const branch = excerpt(useItemLabel(branchId));
   return (
     <Chip
       label={t`Only in “${branch}”`}

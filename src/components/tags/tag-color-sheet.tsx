@@ -1,12 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import * as RadioGroup from "@rn-primitives/radio-group";
 import Check from "lucide-react-native/icons/check";
-import { Text, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { perform } from "@/core/edits";
 import { useTagColor } from "@/hooks/use-tag-color";
-import { type TagColor, tagClasses } from "./tag-colors";
+import { TagChip } from "./tag-chip";
+import type { TagColor } from "./tag-colors";
 
 interface TagColorSheetProps {
   tagId: string;
@@ -43,11 +43,7 @@ export function TagColorSheet({ tagId, onClose }: TagColorSheetProps) {
             aria-label={name}
             className="min-h-11 flex-row items-center justify-between rounded-lg px-2 hover:bg-muted active:bg-muted"
           >
-            <View className={`rounded-full px-3 py-1 ${tagClasses(value).ground}`}>
-              <Text className={`font-medium font-sans text-sm ${tagClasses(value).text}`}>
-                {name}
-              </Text>
-            </View>
+            <TagChip label={name} color={value} />
             {value === current ? <Icon icon={Check} color="accent" /> : null}
           </RadioGroup.Item>
         ))}

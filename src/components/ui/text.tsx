@@ -20,7 +20,6 @@ const textStyle = cva("font-sans", {
       muted: "text-muted-foreground",
       accent: "text-accent",
       destructive: "text-destructive",
-      success: "text-success",
     },
   },
   defaultVariants: { variant: "body", tone: "plain" },
