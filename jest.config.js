@@ -27,4 +27,5 @@ const projects = ["ios", "android"].map((platform) => {
   };
 });
 
-module.exports = { projects, testTimeout: 120_000 };
+// With an empty cache, the test that boots the whole app first has to transform all of it.
+module.exports = { projects, testTimeout: 300_000 };

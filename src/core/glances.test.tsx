@@ -1,6 +1,6 @@
 import { changeItem } from "@nested-list-notes/outline/commands/placement";
 import { dateFields } from "@nested-list-notes/outline/dates";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { NotificationSection } from "@/components/settings/notification-section";
 import { WidgetPreview } from "@/components/settings/widget-preview";
 import { useAccountStore } from "@/stores/account-store";
@@ -128,5 +128,6 @@ test("when it is denied, Settings explains, and dates still work", async () => {
   expect(times()).toEqual([]);
   expect(screen.queryByText(/Overdue/)).toBeNull();
   await pass(3_600_000);
-  expect(screen.getByText(/Overdue/)).toBeOnTheScreen();
+  const homeScreen = within(screen.getByLabelText("Home screen widget"));
+  expect(homeScreen.getByText(/Overdue/)).toBeOnTheScreen();
 });
