@@ -1,5 +1,6 @@
+import { Forecast } from "./forecast";
 import { makeItem } from "./item";
-import { type Change, GROUPS_OF, type ItemId, type ParentId } from "./model";
+import { type Change, GROUPS_OF, type ItemId } from "./model";
 import type { Outline } from "./outline";
 import type { Tree } from "./tree";
 import { walk } from "./tree-node";
@@ -88,25 +89,6 @@ function untouchedGroups(
   return payload;
 }
 
-/** The tree as it will be once the changes accepted so far are applied. */
-class Forecast {
-  readonly parents = new Map<ItemId, ParentId>();
-  readonly restored = new Set<ItemId>();
-
-  constructor(private readonly tree: Tree) {}
-
-  /** Whether `id` would be live below `parentId`, and not below itself. */
-  admits(id: ItemId, parentId: ParentId): boolean {
-    if (this.tree.isLive(id) && this.tree.get(id)?.parentId === parentId) return true;
-    for (let above = parentId; above !== null; ) {
-      const item = this.tree.get(above);
-      if (!item || above === id || (item.deleted && !this.restored.has(above))) return false;
-      above = this.parents.has(above) ? (this.parents.get(above) as ParentId) : item.parentId;
-    }
-    return true;
-  }
-}
-
 /** Hides the top of each added branch, unless it has come to hold somebody's other work. */
 function removals(tree: Tree, added: Reversal["added"], forecast: Forecast): Change[] {
   const changes: Change[] = [];
@@ -116,7 +98,7 @@ function removals(tree: Tree, added: Reversal["added"], forecast: Forecast): Cha
     let size = 0;
     let isUntouched = true;
     walk([top], ({ item }) => {
-      if (forecast.parents.has(item.id)) return "skip";
+      if (forecast.hasMoved(item.id)) return "skip";
       size++;
       isUntouched = added.get(item.id) === item.content;
       if (!isUntouched) return "stop";
@@ -141,21 +123,12 @@ export function revert(outline: Outline, { differences, added }: Reversal): Chan
     .reverse()
     .sort((a, b) => phase(a.payload) - phase(b.payload));
 
-  const forecast = new Forecast(tree);
-  for (const { entityId, payload } of candidates) {
-    if (payload.deleted === false) forecast.restored.add(entityId);
-  }
+  const restores = candidates.filter(({ payload }) => payload.deleted === false);
+  const forecast = new Forecast(tree, new Set(restores.map(({ entityId }) => entityId)));
   const changes: Change[] = [];
   for (const { entity, entityId, payload } of candidates) {
     const item = entity === "item" ? tree.get(entityId) : undefined;
-    if (item && !payload.deleted) {
-      const { parentId, deleted } = makeItem(entityId, payload, item);
-      if (deleted || !forecast.admits(entityId, parentId)) {
-        forecast.restored.delete(entityId);
-        continue;
-      }
-      if (parentId !== item.parentId) forecast.parents.set(entityId, parentId);
-    }
+    if (item && !payload.deleted && !forecast.accept(makeItem(entityId, payload, item))) continue;
     changes.push({ entity, entityId, payload } as Change);
   }
   return changes.concat(removals(tree, added, forecast));

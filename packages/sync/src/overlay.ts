@@ -1,9 +1,9 @@
 import { makeItem } from "@nested-list-notes/outline/item";
+import { LoopGuard } from "@nested-list-notes/outline/loop-guard";
 import {
   type Item,
   type ItemId,
   NO_CRITERIA,
-  type ParentId,
   type SavedSearch,
   type Versioned,
 } from "@nested-list-notes/outline/model";
@@ -22,6 +22,8 @@ export class Overlay {
   /** What the next `show` puts into the tree. */
   private staged: PulledRows = new Map();
   private hasChangedExtras = false;
+  private readonly parentOf = (id: ItemId) => this.item(id)?.parentId ?? null;
+  private loops = new LoopGuard(this.parentOf);
 
   constructor(private readonly deviceId: string) {}
 
@@ -57,6 +59,7 @@ export class Overlay {
   lift(rows: PulledRows): void {
     this.staged = this.beneath;
     this.beneath = new Map();
+    this.loops = new LoopGuard(this.parentOf);
     for (const [id, item] of rows) this.staged.set(id, item);
   }
 
@@ -98,15 +101,14 @@ export class Overlay {
       fields.sortKey = old?.sortKey ?? payload.sortKey;
     }
     if (!this.beneath.has(id)) this.beneath.set(id, old ?? null);
-    this.staged.set(id, makeItem(id, fields, old));
+    const item = makeItem(id, fields, old);
+    this.staged.set(id, item);
+    if (item.parentId !== old?.parentId) this.loops.moved(id);
   }
 
   /** A change made over older rows can name a parent that is gone, or now lies below the item. */
   private canHold(parentId: ItemId, moving: Item | undefined): boolean {
     if (!this.item(parentId)) return false;
-    if (!moving) return true;
-    let above: ParentId = parentId;
-    while (above !== null && above !== moving.id) above = this.item(above)?.parentId ?? null;
-    return above === null;
+    return !moving || !this.loops.wouldLoop(moving.id, parentId);
   }
 }

@@ -103,7 +103,7 @@ export class ItemMerge {
       throw new Refusal("unknown_parent", "parentId", "The parent does not exist.");
     }
     if (!wins(write, stored)) return;
-    if (stored && parent && this.tree.isWithin(parentId, item.id)) {
+    if (stored && parent && this.tree.wouldLoop(item.id, parentId)) {
       item.versions.position = byServer(stored, write.stamp);
       this.notify("moveRefused", item.id);
       return;

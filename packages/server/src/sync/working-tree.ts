@@ -1,3 +1,4 @@
+import { LoopGuard } from "@nested-list-notes/outline/loop-guard";
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
 import { sql } from "kysely";
 import { isAmong } from "../db/bulk";
@@ -24,6 +25,7 @@ export class WorkingTree {
   private readonly parents = new Map<ItemId, ParentId>();
   private readonly children = new Map<ParentId, Set<ItemId>>();
   private readonly changed = new Set<ItemEntry>();
+  private readonly loops = new LoopGuard((id) => this.parentOf(id));
 
   constructor(
     private readonly db: Db,
@@ -43,12 +45,8 @@ export class WorkingTree {
     return this.children.get(id) ?? [];
   }
 
-  isWithin(id: ParentId, ancestorId: ItemId): boolean {
-    if (!this.children.get(ancestorId)?.size) return id === ancestorId;
-    for (let step = id; step !== null; step = this.parentOf(step)) {
-      if (step === ancestorId) return true;
-    }
-    return false;
+  wouldLoop(id: ItemId, parentId: ParentId): boolean {
+    return this.children.get(id)?.size ? this.loops.wouldLoop(id, parentId) : id === parentId;
   }
 
   /** Takes in a new or changed item, to be saved with `stamp`. */
@@ -84,7 +82,9 @@ export class WorkingTree {
   }
 
   private link(id: ItemId, parentId: ParentId): void {
-    this.children.get(this.parentOf(id))?.delete(id);
+    const oldParentId = this.parentOf(id);
+    if (parentId !== oldParentId) this.loops.moved(id);
+    this.children.get(oldParentId)?.delete(id);
     this.parents.set(id, parentId);
     this.children.set(parentId, (this.children.get(parentId) ?? new Set<ItemId>()).add(id));
   }
