@@ -69,8 +69,20 @@ describe("dialects", () => {
     "1 < 2 & 3 > 2",
     "AT&T; R&D",
     "<title>x</title> &quot;",
+    "<!-- note --> and &nbsp;",
+    "<b>x</b> <?= y ?>",
+    "<![CDATA[x]]> &lt;",
+    "<i>so</i> </3 > you",
+    "R&D; see ?a=1&copy=2",
   ])("%s stays text", (text) => {
     expect(importRows(opml(`<outline text="${attribute(text)}"/>`))[0].plainText).toBe(text);
+  });
+
+  test("in HTML, only a whole entity is decoded", () => {
+    const text = '<a href="https://example.com/?a&reg">&copy;</a> ?a=1&copy=2&notes;&#35 &#65;';
+    expect(lines(opml(`<outline text="${attribute(text)}"/>`))).toEqual([
+      '<a href="https://example.com/?a&amp;reg">©</a> ?a=1&amp;copy=2&amp;notes;&amp;#35 A',
+    ]);
   });
 });
 
@@ -164,9 +176,21 @@ describe("refusals", () => {
       Buffer.from(opml('<outline text="é"/>'), "latin1"),
       { kind: "encoding" },
     ],
+    ["a cut UTF-8 character", strToU8('<opml a="語').subarray(0, -1), { kind: "cutShort" }],
+    [
+      "a cut UTF-16 character",
+      Buffer.from("\ufeff<opml>", "utf16le").subarray(0, -1),
+      { kind: "cutShort" },
+    ],
     ["an unknown encoding", '<?xml version="1.0" encoding="x-new"?>', { encoding: "X-NEW" }],
     ["invalid XML", `\n${opml("\n<outline text=a/>")}`, { kind: "invalidXml", line: 3 }],
-    ["a stray &", opml('<outline text="a & b"/>'), { kind: "invalidXml" }],
+    ...["c", "&lt;"].map((later) => [
+      `a stray & before ${later}`,
+      opml(`<!-- & -->\n<outline text="a & b"/>\n<outline text="${later}"/>\n`),
+      { kind: "invalidXml", line: 2, detail: "& must be written as &amp;" },
+    ]),
+    ["a fault after a comment's &", opml("<!-- & -->\n</outline>"), { line: 2 }],
+    ["a fault far down", opml(`${"<outline/>\r\n".repeat(9000)}<a b>\n`), { line: 9001 }],
     ["other XML", "<rss><outline/></rss>", { kind: "notOpml" }],
     ["OPML without items", opml(""), { kind: "noItems" }],
     ["invalid JSON", "{a: 1}", { kind: "invalidJson" }],

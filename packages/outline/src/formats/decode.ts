@@ -3,7 +3,7 @@ import { ImportError } from "./import-error";
 
 const HEAD_BYTES = 1024;
 /** A declaration that can be read byte by byte is not in UTF-16, whatever it says. */
-const DECLARED_ENCODING = /^\s*<\?xml\s[^>]*\bencoding\s*=\s*["'](?!utf-16)([\w.:-]+)/i;
+const DECLARED_ENCODING = /^\s*<\?xml\s[^>]*\bencoding\s*=\s*["'](?!utf-16)([\w.:-]+)["']/i;
 
 /** The text of a file, in the encoding that its byte order mark or XML declaration names. */
 export function decodeFile(bytes: Uint8Array): string {
@@ -12,7 +12,8 @@ export function decodeFile(bytes: Uint8Array): string {
   if (!marked && head.includes("\0")) throw new ImportError({ kind: "binary" });
   const encoding = marked ?? DECLARED_ENCODING.exec(head)?.[1] ?? "utf-8";
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // As a stream, so that a file which ends within a character is found to be cut short.
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes, { stream: true });
   } catch {
     throw new ImportError({ kind: "encoding", encoding: encoding.toUpperCase() });
   }

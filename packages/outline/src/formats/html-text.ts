@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from "entities/decode";
 import { textToContent } from "../rich-text/spans";
 import { readPeriod } from "./date-text";
 import type { ImportedFields } from "./imported";
@@ -6,7 +7,8 @@ import { importedContent } from "./imported-content";
 const INLINE_TAGS = new Set(
   "a b br code del em font i mark mention s span strike strong sub sup time u".split(" "),
 );
-const TAG_START = /<[/!?]?[a-z]/gi;
+/** Also `<!--`, `<?` and `</3`, which HTML drops as comments. */
+const TAG_START = /<[/!?a-z]/gi;
 const TAG = /<(\/?)([a-z]+)((?:\s+[\w-]+=(?:"[^"<]*"|'[^'<]*'))*)\s*\/?>/gi;
 const ENTITY = /&(?:[a-z]\w*|#\d+|#x[\da-f]+);/i;
 
@@ -31,6 +33,13 @@ function isHtml(text: string): boolean {
   return unread === 0 && open.length === 0;
 }
 
+/** HTML would read the `&copy` in `?a=1&copy=2` as an entity, though it has no semicolon. */
+function escapeBareAmpersands(html: string): string {
+  return html.replace(/&#?\w+;?/g, (written) =>
+    decodeHTMLStrict(written) === written ? textToContent(written) : written,
+  );
+}
+
 /** One end of Workflowy's `<time startYear="2021" startMonth="2" …>`, in ISO 8601. */
 function timeEdge(tag: string, edge: "start" | "end"): string | undefined {
   const [year, month, day, hour, minute = "00"] = ["Year", "Month", "Day", "Hour", "Minute"].map(
@@ -44,5 +53,6 @@ export function readHtmlText(text: string): ImportedFields {
   if (!isHtml(text)) return { content: importedContent(textToContent(text)) };
   const time = /<time\s[^>]*>/i.exec(text)?.[0];
   const first = time && timeEdge(time, "start");
-  return { content: importedContent(text), ...(first && readPeriod(first, timeEdge(time, "end"))) };
+  const content = importedContent(escapeBareAmpersands(text));
+  return { content, ...(first && readPeriod(first, timeEdge(time, "end"))) };
 }

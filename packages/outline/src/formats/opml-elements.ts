@@ -4,6 +4,7 @@ import type { Job } from "../job";
 import { ImportError } from "./import-error";
 
 const SLICE_LENGTH = 32_768;
+const STRAY_AMPERSAND = /&(?!#?[\w.-]+;)/;
 
 export interface OutlineElement {
   attributes: Record<string, string | undefined>;
@@ -25,24 +26,35 @@ const ENTITIES = new Proxy<Record<string, string>>(
   },
 );
 
+/** The parser reads on after a stray &, and then names another fault on a later line. */
+function invalidXml(read: string, soundUpTo: number, message: string): ImportError {
+  const stray = STRAY_AMPERSAND.exec(read.slice(soundUpTo));
+  const line = (stray ? read.slice(0, soundUpTo + stray.index) : read).split("\n").length;
+  const detail = stray ? "& must be written as &amp;" : message;
+  return new ImportError({ kind: "invalidXml", line, detail });
+}
+
 /** The `<outline>` elements of well-formed OPML, in reading order. */
 export function* parseOpml(text: string): Job<OpmlDocument> {
   // XML allows nothing before its declaration, but files come with a blank line there.
   const start = text.indexOf("<");
-  const skippedLines = text.slice(0, start).split("\n").length - 1;
   const parser = new SaxesParser({ position: false, xmlns: false } as const);
   const document: OpmlDocument = { flavor: "", elements: [] };
   const open: number[] = [];
   let current: string | null = null;
   let hasEnded = false;
+  let soundUpTo = start;
 
   parser.ENTITIES = ENTITIES;
   parser.on("error", ({ message }) => {
-    const line = parser.line + skippedLines;
-    throw new ImportError(
-      hasEnded ? { kind: "cutShort" } : { kind: "invalidXml", line, detail: message },
-    );
+    if (hasEnded) throw new ImportError({ kind: "cutShort" });
+    throw invalidXml(text.slice(0, start + parser.position), soundUpTo, message);
   });
+  for (const event of ["opentagstart", "comment", "cdata"] as const) {
+    parser.on(event, () => {
+      soundUpTo = start + parser.position;
+    });
+  }
   parser.on("opentag", ({ name, attributes }) => {
     if (current === null && name !== "opml") throw new ImportError({ kind: "notOpml" });
     current = name;
