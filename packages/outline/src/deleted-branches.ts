@@ -1,3 +1,4 @@
+import { groupBy } from "./collections";
 import type { Item, ItemId } from "./model";
 import type { Tree } from "./tree";
 import { type TreeNode, walk } from "./tree-node";
@@ -27,11 +28,7 @@ export function deletedBranches(tree: Tree): DeletedBranch[] {
 
 /** How many items erasing these branches removes, with those that were deleted inside them earlier. */
 export function countErased(tree: Tree, ids: readonly ItemId[]): number {
-  const tops = tree.deletedBranches();
-  const inner = new Map<TreeNode | null, TreeNode[]>();
-  for (const top of tops) {
-    if (!inner.get(top.parent)?.push(top)) inner.set(top.parent, [top]);
-  }
+  const inner = groupBy(tree.deletedBranches(), (top) => top.parent);
   const erased = new Set(ids.flatMap((id) => tree.node(id) ?? []));
   // A set's loop also visits what is added on the way.
   for (const node of erased) {

@@ -1,3 +1,4 @@
+import { groupBy } from "../collections";
 import type { Edit, EditContext } from "../edit";
 import type { ItemChange, ItemId, ParentId } from "../model";
 import type { TextRange } from "../rich-text/diff";
@@ -46,11 +47,7 @@ export function pasteLines(
   const last = added.at(-1);
   if (!last || isTooLong(content) || added.some((each) => isTooLong(each.content))) return null;
 
-  const families = new Map<ParentId, NewItem[]>();
-  for (const each of added) {
-    if (!families.has(each.parentId)) families.set(each.parentId, []);
-    families.get(each.parentId)?.push(each);
-  }
+  const families = groupBy(added, (each) => each.parentId);
   const changes: ItemChange[] = content === item.content ? [] : [changeItem(id, { content })];
   for (const [parentId, family] of families) {
     const index = parentId === item.parentId ? tree.indexOf(item) + (goesAbove ? 0 : 1) : 0;

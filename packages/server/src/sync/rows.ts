@@ -1,3 +1,4 @@
+import { slices } from "@nested-list-notes/outline/collections";
 import {
   type ItemFields,
   NO_CRITERIA,
@@ -95,10 +96,8 @@ export function toEntry<E extends Entity>(
 const BATCH_SIZE = 1000;
 
 /** Keeps each statement small. */
-export function* batches<Value>(values: readonly Value[]): Generator<Value[]> {
-  for (let from = 0; from < values.length; from += BATCH_SIZE) {
-    yield values.slice(from, from + BATCH_SIZE);
-  }
+export function batches<Value>(values: readonly Value[]): Generator<Value[]> {
+  return slices(values, BATCH_SIZE);
 }
 
 export function recordsOf(db: Db, userId: string) {

@@ -1,3 +1,5 @@
+import { slices } from "@nested-list-notes/outline/collections";
+
 /** The part of AsyncStorage that the store uses. One `setMany` is atomic; nothing else is. */
 export interface Storage {
   getAllKeys(): Promise<string[]>;
@@ -15,10 +17,6 @@ const KEYS_PER_READ = 32;
 
 /** A value is missing or unreadable, as opposed to the storage itself failing. */
 export class DamagedStoreError extends Error {}
-
-function* slices<T>(list: readonly T[], size: number): Generator<T[]> {
-  for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
-}
 
 /** Cuts `list` into runs of at most `maxCount` entries and, unless of one entry, `VALUE_CHARS`. */
 export function* runs<T>(
