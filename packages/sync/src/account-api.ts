@@ -91,7 +91,7 @@ const grant = { grant: secret, codeVerifier: secret };
 export const platformSignInSchema = z.object({ ...grant, device });
 export const linkSchema = proofSchema.extend(grant);
 
-const userSchema = z.object({
+export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   emailVerified: z.boolean(),

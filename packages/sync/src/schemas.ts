@@ -7,9 +7,9 @@ import {
   tagId,
 } from "@nested-list-notes/outline/field-schemas";
 import { z } from "zod";
+import { userSchema } from "./account-api";
 
 const stamp = z.int().min(0);
-const theme = z.enum(["system", "light", "dark"]);
 
 function change<Entity extends string, Fields extends z.ZodRawShape>(
   entity: Entity,
@@ -33,7 +33,7 @@ export const changeSchema = z.discriminatedUnion("entity", [
   change("item", idSchema, itemFields.partial()),
   change("tag", tagId, tagFields),
   change("savedSearch", idSchema, savedSearchFields.partial()),
-  change("user", idSchema, z.object({ theme })),
+  change("user", idSchema, userSchema.pick({ theme: true })),
 ]);
 
 export const pushRequestSchema = z.object({
@@ -68,7 +68,7 @@ export const pullReplySchema = z.object({
   ),
   tags: z.array(tagFields.extend({ ...versioned, name: z.string() })),
   savedSearches: z.array(savedSearchFields.extend(versioned)),
-  user: z.looseObject({ ...versioned, theme }).nullable(),
+  user: userSchema.extend(versioned).nullable(),
   cursor: stamp,
   more: z.boolean(),
   remaining: z.int().optional(),

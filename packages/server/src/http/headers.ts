@@ -38,7 +38,7 @@ export async function addHeaders(app: FastifyInstance, page: string, isHttps: bo
   });
   // No cookie is used, so another origin can do only what its own bearer token allows.
   await app.register(cors, {
-    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    methods: ["GET", "POST", "PATCH", "DELETE"],
     exposedHeaders: ["retry-after"],
     maxAge: 7200,
   });
