@@ -109,6 +109,19 @@ describe("pasted lines", () => {
   });
 
   test.each([
+    ["Dune: https://a.example/d?x=1.", ["https://a.example/d?x=1"]],
+    [
+      "(see http://a.example/Oak_(tree)), or <https://b.example>",
+      ["http://a.example/Oak_(tree)", "https://b.example"],
+    ],
+    ["not https:// nor xhttp://a.example nor javascript:alert(1)", []],
+  ])("link the addresses among their words: %s", (text, hrefs) => {
+    const [{ spans }] = linesOfText(text);
+    expect(spans.flatMap(({ href }) => href ?? [])).toEqual(hrefs);
+    expect(spans.map((span) => span.text).join("")).toBe(text);
+  });
+
+  test.each([
     [
       "<ul>\n <li>a <b>b</b>\n  <ol><li>c<li>d</ol></li>\n <li>e</li></ul>",
       ["a <b>b</b>", ".c", ".d", "e"],

@@ -17,6 +17,8 @@ interface RawLine {
 /** One level of a list outweighs any indentation by spaces. */
 const LIST_INDENT = 1_000_000;
 const LEAD = /^([ \t\u00A0]*)([-*+•◦▪][ \t]+)?/;
+/** Its brackets count only in pairs. */
+const WEB_ADDRESS = /\b(https?:\/\/(?:[^\s<>"()]|\([^\s<>"()]*\))+(?<![.,;:!?'’”\]]))/i;
 
 /** A single line is text to insert as it is. Several lose their indentation and their bullets. */
 function nest(raw: RawLine[]): PastedLine[] {
@@ -36,14 +38,22 @@ function nest(raw: RawLine[]): PastedLine[] {
   });
 }
 
-/** A line that is just an address becomes a link to it. */
+/** A line that is just an address is a link to all of it. Within words, punctuation ends one. */
+function withLinks(words: string): Span[] {
+  const whole = /\s/.test(words) ? undefined : cleanHref(words);
+  if (whole) return [{ text: words, href: whole }];
+  return words.split(WEB_ADDRESS).flatMap((text, index) => {
+    const href = index % 2 === 1 && cleanHref(text);
+    return text === "" ? [] : { text, ...(href && { href }) };
+  });
+}
+
 export function linesOfText(text: string): PastedLine[] {
   const lines = cleanText(text).split("\n");
-  return nest(lines.map((line) => ({ lists: 0, spans: [{ text: line }] }))).map((line) => {
-    const words = flatText(line.spans);
-    const href = /\s/.test(words) ? undefined : cleanHref(words);
-    return href ? { ...line, spans: [{ text: words, href }] } : line;
-  });
+  return nest(lines.map((line) => ({ lists: 0, spans: [{ text: line }] }))).map((line) => ({
+    ...line,
+    spans: withLinks(flatText(line.spans)),
+  }));
 }
 
 /** Takes the lines as a browser would show them. `read` runs the platform's HTML parser. */
