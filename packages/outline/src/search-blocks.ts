@@ -1,12 +1,10 @@
 import type { Item, ItemId, ParentId } from "./model";
 import { displayText } from "./rich-text/display-text";
-import { fold } from "./text-match";
+import { foldTogether, SEPARATOR, takeApart } from "./text-match";
 import type { Tree } from "./tree";
 import { walk } from "./tree-node";
 
 const BLOCK_SIZE = 250;
-/** No item's text holds it, so no match runs from one item into the next. */
-const SEPARATOR = "\0";
 
 export interface SearchScope {
   /** Looks only below this item. */
@@ -24,12 +22,20 @@ class SearchBlock {
 
   /** Folded, and made when first needed. */
   text(): string {
-    this.joined ??= fold(this.items.map((item) => displayText(this.tree, item)).join(SEPARATOR));
+    this.joined ??= foldTogether(this.items.map((item) => displayText(this.tree, item)));
     return this.joined;
   }
 
   textOfEach(): string[] {
-    return this.text().split(SEPARATOR);
+    return takeApart(this.text());
+  }
+
+  /** The items whose folded text begins with `start`, or with `isWhole`, is just that. */
+  startingWith(start: string, isWhole: boolean): Item[] {
+    const opening = isWhole ? start + SEPARATOR : start;
+    if (!this.text().includes(start) || !this.text().includes(SEPARATOR + opening)) return [];
+    const texts = this.textOfEach();
+    return this.items.filter((_, index) => (texts[index] + SEPARATOR).startsWith(opening));
   }
 }
 

@@ -2,7 +2,7 @@ import { dayOf, dueOf, isOverdue, startOf } from "./dates";
 import type { Job } from "./job";
 import { type Day, type Item, NO_CRITERIA, type SearchCriteria } from "./model";
 import { blocksOf, type SearchScope } from "./search-blocks";
-import { queryPatterns, queryWords } from "./text-match";
+import { fold, matcherOf, queryWords } from "./text-match";
 import type { Tree } from "./tree";
 
 interface SearchOptions extends SearchScope {
@@ -68,16 +68,30 @@ export function searchItems(
 ): Item[] {
   const tests = testsFor({ ...NO_CRITERIA, ...criteria }, now);
   const words = queryWords(criteria.query ?? "");
-  const patterns = queryPatterns(criteria.query ?? "");
+  const matches = matcherOf(criteria.query ?? "");
   const found: Item[] = [];
   for (const block of limit > 0 ? blocksOf(tree, scope) : []) {
     if (!words.every((word) => block.text().includes(word))) continue;
     const texts = words.length > 0 ? block.textOfEach() : [];
     for (const [index, item] of block.items.entries()) {
       if (!tests.every((test) => test(item))) continue;
-      if (!patterns.every((pattern) => pattern.test(texts[index] as string))) continue;
+      if (!matches(texts[index] as string)) continue;
       if (found.push(item) === limit) return found;
     }
   }
   return found;
+}
+
+/** The items of that very name, then those that start with it, then the other matches. */
+export function bestMatches(tree: Tree, query: string, limit: number, scope: SearchScope): Item[] {
+  const typed = fold(query.trim());
+  const best = new Set<Item>();
+  for (const isWhole of [true, false]) {
+    for (const block of blocksOf(tree, scope)) {
+      if (best.size >= limit) break;
+      for (const item of block.startingWith(typed, isWhole)) best.add(item);
+    }
+  }
+  for (const item of searchItems(tree, { query }, { ...scope, now: 0, limit })) best.add(item);
+  return [...best].slice(0, limit);
 }

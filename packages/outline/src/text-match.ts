@@ -1,5 +1,8 @@
 import type { TextRange } from "./rich-text/diff";
 
+/** No item's text holds it, so no match runs from one item into the next. */
+export const SEPARATOR = "\0";
+
 const NON_ASCII = /[\u0080-\uffff]/;
 /** Accents, and the optional vowel points of Hebrew and Arabic. Other scripts' marks are letters. */
 const ACCENTS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u0652]/g;
@@ -35,18 +38,33 @@ export function fold(text: string): string {
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] as string);
 }
 
+/** Folds many texts in one go, which is several times quicker. A `SEPARATOR` is on both sides of each. */
+export function foldTogether(texts: readonly string[]): string {
+  return fold(["", ...texts, ""].join(SEPARATOR));
+}
+
+export function takeApart(folded: string): string[] {
+  return folded.split(SEPARATOR).slice(1, -1);
+}
+
 /** What any text that matches `query` holds once it is folded, phrases or not. */
 export function queryWords(query: string): string[] {
   return fold(query).match(/[^\s"]+/g) ?? [];
 }
 
 /** A pattern for each word or quoted phrase. A quote still being typed runs to the end. */
-export function queryPatterns(query: string): RegExp[] {
+function queryPatterns(query: string): RegExp[] {
   const terms = fold(query).match(/"[^"]*"?|[^\s"]+/g) ?? [];
   return [...new Set(terms.map((term) => term.replaceAll('"', "").trim()))]
     .filter(Boolean)
     .map((term) => term.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replace(/\s+/g, "\\s+"))
     .map((source) => new RegExp(source, "i"));
+}
+
+/** A test of whether folded text holds every word and phrase of `query`. */
+export function matcherOf(query: string): (folded: string) => boolean {
+  const patterns = queryPatterns(query);
+  return (folded) => patterns.every((pattern) => pattern.test(folded));
 }
 
 /** Folded `text`, and for each of its positions the character that it came from. */

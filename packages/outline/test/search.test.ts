@@ -4,7 +4,7 @@ import { moveSearch, searchName } from "../src/commands/saved-searches";
 import { countErased, deletedBranches } from "../src/deleted-branches";
 import { makeItem } from "../src/item";
 import { NO_CRITERIA } from "../src/model";
-import { boundOf, searchItems } from "../src/search";
+import { bestMatches, boundOf, searchItems } from "../src/search";
 import { matchRanges } from "../src/text-match";
 import { applyChanges, outlineOf } from "./formats-support";
 
@@ -43,6 +43,18 @@ describe("text", () => {
     ["कि", "का"],
   ])("%s does not find %s", (query, content) => {
     expect(find([{ content }], { query })).toEqual([]);
+  });
+
+  test("the best matches are the very name, then its beginnings, wherever they stand", () => {
+    const { tree } = outlineOf([
+      ...Array.from({ length: 600 }, (_, n) => ({ id: `inside-${n}`, content: "The cafe" })),
+      { id: "start", content: "Cafeteria" },
+      { id: "whole", content: "Café" },
+    ]);
+    const best = (scope) => bestMatches(tree, " CAFE ", 3, scope).map(({ id }) => id);
+    const [first, second] = tree.childrenOf(null).map(({ item }) => item.id);
+    expect(best({})).toEqual(["whole", "start", first]);
+    expect(best({ excludeBranchId: "whole" })).toEqual(["start", first, second]);
   });
 
   test("a reference is found by the words that its target has now", () => {
