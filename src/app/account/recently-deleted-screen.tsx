@@ -1,12 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { deletedBranches } from "@nested-list-notes/outline/deleted-branches";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DeletedRow } from "@/components/deleted/deleted-row";
 import { EraseConfirmation, type Erasure } from "@/components/deleted/erase-confirmation";
+import { QuickList } from "@/components/lean/quick-list";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -38,7 +38,7 @@ export function RecentlyDeletedScreen() {
           help={t`Items that you delete wait here until you restore or erase them.`}
         />
       ) : (
-        <FlashList
+        <QuickList
           data={branches}
           keyExtractor={({ top }) => top.id}
           contentContainerStyle={{ paddingTop: 4, paddingBottom: bottom + 16 }}

@@ -1,12 +1,12 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Hash from "lucide-react-native/icons/hash";
 import Palette from "lucide-react-native/icons/palette";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { QuickList } from "@/components/lean/quick-list";
 import { TagChip } from "@/components/tags/tag-chip";
 import { TagColorSheet } from "@/components/tags/tag-color-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -61,7 +61,7 @@ export function TagsScreen() {
           help={t`Write #name in an item, and the tag is listed here.`}
         />
       ) : (
-        <FlashList
+        <QuickList
           data={tags}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingBottom: bottom + 16 }}

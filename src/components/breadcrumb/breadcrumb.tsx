@@ -14,6 +14,7 @@ import {
   countFitting,
   leastWidth,
   MAX_FONT_SCALE,
+  MIN_TARGET,
   MORE_WIDTH,
   readinessToShrink,
   SEPARATOR_WIDTH,
@@ -56,6 +57,7 @@ function Crumbs({ width }: { width: number }) {
   const count = countFitting(widths, depth, width - rootWidth);
   const hidden = depth - count;
   const first = nearest.length - count;
+  const leastOfCurrent = count === 1 ? 0 : MIN_TARGET;
 
   return (
     <>
@@ -78,7 +80,7 @@ function Crumbs({ width }: { width: number }) {
           <Crumb
             id={id}
             label={labels[first + index] ?? ""}
-            minWidth={count === 1 ? 0 : widths[first + index]}
+            minWidth={id === zoomId ? leastOfCurrent : widths[first + index]}
             current={id === zoomId}
           />
         </Fragment>
@@ -99,9 +101,9 @@ function Crumb({ id, label, minWidth, current }: CrumbProps) {
   return (
     <Tap
       ref={crumbRef(id)}
-      isCurrent={current}
+      current={current && "page"}
       onPress={() => zoomTo(id)}
-      style={{ minWidth, flexShrink: id === null ? 0 : readinessToShrink(label) }}
+      style={{ minWidth, flexShrink: id === null ? 0 : readinessToShrink(label, current) }}
       className={`${PRESSABLE} max-w-56 px-1 ${takesDrop ? "bg-accent-soft" : ""}`}
     >
       <Words

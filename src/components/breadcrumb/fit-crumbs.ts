@@ -3,7 +3,7 @@ export const MORE_WIDTH = 28;
 /** Text in the header grows with the system's size up to this. */
 export const MAX_FONT_SCALE = 1.5;
 
-const MIN_TARGET = 44;
+export const MIN_TARGET = 44;
 const PADDING = 8;
 const CHARACTER_WIDTH = 7;
 /** A long label is cut to no less than this many characters' width. */
@@ -31,7 +31,10 @@ export function countFitting(widths: readonly number[], depth: number, room: num
   return fitting;
 }
 
-/** A `flexShrink` by which long labels give up all that they can before a short one loses a letter. */
-export function readinessToShrink(label: string): number {
-  return label.length > 2 * FEWEST_CHARACTERS ? 10_000 : 1;
+/**
+ * A `flexShrink` by which long labels give up all that they can before a short one loses a letter.
+ * Of two alike, the current one goes first, since the title repeats it.
+ */
+export function readinessToShrink(label: string, isCurrent: boolean): number {
+  return (label.length > 2 * FEWEST_CHARACTERS ? 1e8 : 1) * (isCurrent ? 1e4 : 1);
 }

@@ -1,8 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ParentId } from "@nested-list-notes/outline/model";
-import { matchRanges } from "@nested-list-notes/outline/text-match";
-import { type ReactNode, useState } from "react";
+import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
+import { foldTogether, matcherOf, takeApart } from "@nested-list-notes/outline/text-match";
+import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { Words } from "@/components/lean/lean";
 import { ChoiceRow } from "@/components/picker/choice-row";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
@@ -48,14 +50,19 @@ export function ZoomListSheet({ title, choices, currentIndex, onClose }: ZoomLis
   );
 }
 
-/** The choices whose text has every word of `query`, or whose level it is. */
-function narrowed(choices: readonly ZoomChoice[], query: string): ZoomChoice[] {
+function foldedTexts(choices: readonly ZoomChoice[]): string[] {
   const { tree } = currentAccount();
-  const words = query.split(/\s+/);
-  return choices.filter(({ id, level }) => {
-    const text = (id !== null && tree.get(id)?.plainText) || "";
-    return String(level) === query || words.every((word) => matchRanges(text, word).length > 0);
+  const texts = choices.map(({ id }) => {
+    const item = tree.getLive(id);
+    return item ? displayText(tree, item) : "";
   });
+  return takeApart(foldTogether(texts));
+}
+
+/** The choices whose text matches `query`, or whose level it is. */
+function narrowed(choices: readonly ZoomChoice[], texts: string[], query: string): ZoomChoice[] {
+  const matches = matcherOf(query);
+  return choices.filter(({ level }, at) => level === Number(query) || matches(texts[at] as string));
 }
 
 interface LongListProps extends Pick<ZoomListSheetProps, "choices" | "currentIndex"> {
@@ -66,7 +73,9 @@ function LongList({ choices, currentIndex, row }: LongListProps) {
   const { t } = useLingui();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const shown = query ? narrowed(choices, query) : choices;
+  const isFiltered = query !== "";
+  const texts = useMemo(() => (isFiltered ? foldedTexts(choices) : []), [choices, isFiltered]);
+  const shown = isFiltered ? narrowed(choices, texts, query) : choices;
   const rowHeight = Math.max(48, Math.ceil(24 * useWindowDimensions().fontScale) + 12);
   return (
     <>
@@ -106,11 +115,12 @@ function ZoomRow({ id, level, current, onClose }: ZoomRowProps) {
       current={current}
       leading={
         level === undefined ? null : (
-          <View aria-hidden className="min-h-8 min-w-8 justify-center rounded-md bg-muted px-1.5">
-            <Text variant="caption" tone="muted" className="text-center font-semibold">
-              {level}
-            </Text>
-          </View>
+          <Words
+            isDecorative
+            className="min-w-8 shrink-0 rounded-md bg-muted px-1.5 py-2 text-center font-sans font-semibold text-muted-foreground text-xs"
+          >
+            {level}
+          </Words>
         )
       }
       onPress={() => {
@@ -118,9 +128,12 @@ function ZoomRow({ id, level, current, onClose }: ZoomRowProps) {
         zoomTo(id);
       }}
     >
-      <Text numberOfLines={1} className={current ? "font-semibold" : undefined}>
+      <Words
+        lines={1}
+        className={`font-sans text-base text-foreground ${current ? "font-semibold" : ""}`}
+      >
         {label}
-      </Text>
+      </Words>
     </ChoiceRow>
   );
 }

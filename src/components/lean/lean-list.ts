@@ -2,7 +2,7 @@ import type { FlashListProps } from "@shopify/flash-list";
 
 export type LeanList = Pick<
   FlashListProps<unknown>,
-  "CellRendererComponent" | "renderScrollComponent"
+  "CellRendererComponent" | "renderScrollComponent" | "drawDistance"
 >;
 
 /** Props for a FlashList that is redrawn by the key. On phones its own parts are as lean as can be. */

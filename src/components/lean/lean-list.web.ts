@@ -5,4 +5,6 @@ import { WebScroller } from "./web-scroller";
 export const LEAN_LIST: LeanList = {
   CellRendererComponent: WebCell,
   renderScrollComponent: WebScroller,
+  // Each key redraws every mounted row, and a scroll draws its new rows within the frame.
+  drawDistance: 40,
 };

@@ -6,8 +6,6 @@ type Sizes = Partial<Record<"left" | "width" | "height" | "minWidth" | "flexShri
 export interface BoxProps {
   className: string;
   style?: Sizes;
-  /** Makes it a picture with this name. */
-  label?: string;
   children?: ReactNode;
 }
 
@@ -28,10 +26,14 @@ export interface TapProps {
   className: string;
   style?: Sizes;
   label?: string;
+  /** Shows under a resting mouse. */
+  tooltip?: string;
+  /** Makes it a button that stays pressed. */
+  isOn?: boolean;
   /** Makes it a checkbox. */
   checked?: boolean;
-  /** Marks it as leading to the page that is open. */
-  isCurrent?: boolean;
+  /** Marks it as the chosen one of its kind, or as leading to the page that is open. */
+  current?: boolean | "page";
   disabled?: boolean;
   /** A mouse can drag its row by it, and pressing it moves no focus. */
   isHandle?: boolean;

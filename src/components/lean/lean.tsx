@@ -3,9 +3,8 @@
 import { Pressable, Text, View } from "react-native";
 import type { BoxProps, TapProps, WordsProps } from "./lean-props";
 
-export function Box({ label, ...props }: BoxProps) {
-  const picture = label !== undefined && ({ accessible: true, role: "img" } as const);
-  return <View {...props} {...picture} aria-label={label} />;
+export function Box(props: BoxProps) {
+  return <View {...props} />;
 }
 
 export function Words({ lines, maxFontScale, isDecorative, ...props }: WordsProps) {
@@ -19,14 +18,14 @@ export function Words({ lines, maxFontScale, isDecorative, ...props }: WordsProp
   );
 }
 
-export function Tap({ label, checked, isCurrent, isHandle: _, ...props }: TapProps) {
+export function Tap({ label, checked, current, isOn, isHandle, tooltip, ...props }: TapProps) {
   return (
     <Pressable
       {...props}
       role={checked === undefined ? "button" : "checkbox"}
       aria-label={label}
       aria-checked={checked}
-      aria-selected={isCurrent}
+      aria-selected={Boolean(current || isOn)}
     />
   );
 }

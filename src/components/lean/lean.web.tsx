@@ -7,13 +7,9 @@ const CUT = { 1: "truncate", 2: "line-clamp-2 whitespace-pre-wrap break-words" }
 
 const HANDLE = { "data-handle": "", onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
-export function Box({ className, style, label, children }: BoxProps) {
+export function Box({ className, style, children }: BoxProps) {
   return (
-    <span
-      {...(label !== undefined && { role: "img", "aria-label": label })}
-      className={`flex shrink-0 flex-col ${className}`}
-      style={style}
-    >
+    <span className={`flex shrink-0 flex-col ${className}`} style={style}>
       {children}
     </span>
   );
@@ -33,14 +29,16 @@ export function Words({ className, lines, isDecorative, testID, children }: Word
 }
 
 export function Tap(props: TapProps) {
-  const { ref, className, style, label, checked, isCurrent, disabled, testID, onPress } = props;
+  const { ref, className, style, label, checked, current, disabled, testID, onPress } = props;
   return (
     <button
       ref={ref as Ref<HTMLButtonElement>}
       type="button"
       {...(checked !== undefined && { role: "checkbox", "aria-checked": checked })}
       aria-label={label}
-      aria-current={isCurrent ? "page" : undefined}
+      aria-pressed={props.isOn}
+      title={props.tooltip}
+      aria-current={current || undefined}
       disabled={disabled}
       data-testid={testID}
       className={`flex shrink-0 select-none flex-col text-start enabled:cursor-pointer ${className}`}

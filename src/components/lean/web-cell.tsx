@@ -23,7 +23,7 @@ export function WebCell({ ref, style: { top, width }, onLayout, children }: WebC
     return () => sizes.unobserve(cell);
   }, [ref]);
   return (
-    <div ref={ref} className="absolute flex flex-col" style={{ top, width }}>
+    <div ref={ref} data-cell="" className="absolute flex flex-col" style={{ top, width }}>
       {children}
     </div>
   );

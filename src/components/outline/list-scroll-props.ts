@@ -8,8 +8,10 @@ export interface ListScrollViewProps extends ScrollViewProps {
 }
 
 /** A ref to the scroll view that FlashList's own ref follows. */
-export function useScrollRef(outer: Ref<ScrollView> | undefined) {
-  const view = useRef<ScrollView>(null);
+export function useScrollRef<Handle extends ScrollView = ScrollView>(
+  outer: Ref<ScrollView> | undefined,
+) {
+  const view = useRef<Handle>(null);
   useImperativeHandle(outer, () => view.current as ScrollView, []);
   return view;
 }

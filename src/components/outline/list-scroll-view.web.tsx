@@ -6,13 +6,11 @@ import {
   type ReactNode,
   useImperativeHandle,
   useLayoutEffect,
-  useRef,
 } from "react";
 import { startEditor } from "@/components/editor/dom/editor";
 import { reportOffset } from "@/components/lean/scroll-report";
-import { WebScroller } from "@/components/lean/web-scroller";
+import { WebScroller, type WebScrollerHandle } from "@/components/lean/web-scroller";
 import { type ListScrollViewProps, useScrollRef } from "./list-scroll-props";
-import { restoreReadingOrder } from "./reading-order";
 
 /** FlashList has no prop for the element around its cells, which must be the tree without the title. */
 function holdsCells(child: ReactNode): child is ReactElement<{ data: unknown[] }> {
@@ -22,12 +20,7 @@ function holdsCells(child: ReactNode): child is ReactElement<{ data: unknown[] }
 export function ListScrollView(props: ListScrollViewProps) {
   const { ref, scroller, onScroll, contentContainerStyle, children } = props;
   const { t } = useLingui();
-  const view = useScrollRef(ref);
-  const tree = useRef<HTMLDivElement>(null);
-  const isPressed = useRef(false);
-  const notePress = (event: { type: string }) => {
-    isPressed.current = event.type === "pointerdown";
-  };
+  const view = useScrollRef<WebScrollerHandle>(ref);
 
   useLayoutEffect(startEditor, []);
   useImperativeHandle(scroller, () => {
@@ -39,11 +32,7 @@ export function ListScrollView(props: ListScrollViewProps) {
       scrollTo,
       shift: scrollTo,
       expect: (y) => reportOffset(onScroll, y),
-      tidy() {
-        // Moving the cell under a pointer would end its drag.
-        const cells = tree.current?.firstElementChild;
-        if (cells && !isPressed.current) restoreReadingOrder(cells);
-      },
+      tidy: () => view.current?.tidy(),
     };
   });
 
@@ -51,16 +40,7 @@ export function ListScrollView(props: ListScrollViewProps) {
     <WebScroller ref={view} onScroll={onScroll} contentContainerStyle={contentContainerStyle}>
       {Children.map(children, (child) =>
         holdsCells(child) ? (
-          <div
-            ref={tree}
-            role="tree"
-            aria-label={t`Items`}
-            hidden={child.props.data.length === 0}
-            onPointerDownCapture={notePress}
-            onPointerUpCapture={notePress}
-            onPointerCancelCapture={notePress}
-            onPointerLeave={notePress}
-          >
+          <div role="tree" aria-label={t`Items`} hidden={child.props.data.length === 0}>
             {child}
           </div>
         ) : (

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Box, Tap } from "@/components/lean/lean";
 import { Icon } from "@/components/ui/icon";
 
 interface ChoiceRowProps {
@@ -16,15 +16,14 @@ interface ChoiceRowProps {
 /** A row of a sheet that lists items to choose from. */
 export function ChoiceRow({ active, current, leading, onPress, children }: ChoiceRowProps) {
   return (
-    <Pressable
-      role="button"
-      aria-current={current || active}
+    <Tap
+      current={current || active}
       onPress={onPress}
-      className={`mx-2 min-h-12 flex-row items-center gap-3 rounded-lg px-3 py-1.5 web:text-start hover:bg-muted active:bg-muted ${active ? "bg-muted" : ""}`}
+      className={`mx-2 min-h-12 flex-row items-center gap-3 rounded-lg px-3 py-1.5 hover:bg-muted active:bg-muted ${active ? "bg-muted" : ""}`}
     >
       {leading}
-      <View className="min-w-0 flex-1">{children}</View>
+      <Box className="min-w-0 flex-1">{children}</Box>
       {current ? <Icon icon={Check} size={18} color="accent" /> : null}
-    </Pressable>
+    </Tap>
   );
 }

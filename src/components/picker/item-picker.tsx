@@ -2,12 +2,12 @@ import { useLingui } from "@lingui/react/macro";
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
 import { displayText } from "@nested-list-notes/outline/rich-text/display-text";
 import { prepareSearch } from "@nested-list-notes/outline/search";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useRef, useState } from "react";
 import type { TextInputKeyPressEvent } from "react-native";
-import { LEAN_LIST } from "@/components/lean/lean-list";
+import { QuickList } from "@/components/lean/quick-list";
 import { MarkedText } from "@/components/search/marked-text";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Field } from "@/components/ui/field";
@@ -107,12 +107,9 @@ export function ItemPicker({
         onKeyPress={onKeyPress}
         onSubmitEditing={() => choices[active] && onPick(choices[active].id)}
       />
-      <FlashList
-        {...LEAN_LIST}
+      <QuickList
         ref={list}
         data={choices}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <PickerRow {...item} query={query} active={index === active} onPick={onPick} />
         )}

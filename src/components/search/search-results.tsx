@@ -1,12 +1,12 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { Item, SearchCriteria } from "@nested-list-notes/outline/model";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useLayoutEffect, useRef, useState } from "react";
 import { Box } from "@/components/lean/lean";
-import { LEAN_LIST } from "@/components/lean/lean-list";
+import { QuickList } from "@/components/lean/quick-list";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
@@ -17,11 +17,6 @@ import { ResultRow } from "./result-row";
 
 /** The list does work for each entry that it is given, so it gets more only as it is scrolled. */
 const FIRST_WINDOW = 100;
-const FREE_SCROLLING = { disabled: true };
-/** FlashList would draw and measure its first screenful in several passes. */
-const ALL_AT_ONCE = { initialDrawBatchSize: 16 };
-/** Each key redraws every mounted row, so few are kept beyond the edge. */
-const DRAW_DISTANCE = 40;
 
 interface SearchResultsProps {
   onSave(): void;
@@ -71,18 +66,13 @@ export function SearchResults({ onSave }: SearchResultsProps) {
         </Text>
         <Button variant="quiet" label={t`Save search`} onPress={onSave} />
       </Box>
-      <FlashList
-        {...LEAN_LIST}
+      <QuickList
         ref={list}
         data={results}
         renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
-        overrideProps={ALL_AT_ONCE}
         ListEmptyComponent={empty}
         onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
         onEndReachedThreshold={2}
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={FREE_SCROLLING}
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );
