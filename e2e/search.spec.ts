@@ -161,7 +161,9 @@ test("filters narrow the results, and tags have counts and a colour that syncs",
   await page.getByRole("checkbox", { name: "Overdue" }).click();
   await button(page, "Show results").click();
   await expect(results(page)).toHaveText([/Fix the tap/]);
-  await button(page, "Remove the filter Overdue").click();
+  await page.getByRole("checkbox", { name: "Done: Fix the tap" }).tap();
+  await expect(page.getByText("Nothing found")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Overdue", checked: true }).click();
   await expect(page.getByText("Find any item")).toBeVisible();
 
   const other = await openDevice({ path: "/tags" });

@@ -4,7 +4,7 @@ import type { SearchCriteria } from "@nested-list-notes/outline/model";
 import { dayOfBound } from "@nested-list-notes/outline/search";
 import { formatAs } from "@/lib/date-format";
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The criteria that switch it off. */
   off: Partial<SearchCriteria>;
@@ -41,6 +41,7 @@ export function activeFilters(criteria: SearchCriteria): ActiveFilter[] {
 
 /** One line that says what a search looks for; empty if it looks for nothing. */
 export function describeSearch(criteria: SearchCriteria): string {
-  const parts = [criteria.query.trim(), ...activeFilters(criteria).map(({ label }) => label)];
-  return parts.filter(Boolean).join(" · ");
+  const labels = activeFilters(criteria).map(({ label }) => label);
+  const tags = labels.splice(0, criteria.tagIds.length).join(" ");
+  return [criteria.query.trim(), tags, ...labels].filter(Boolean).join(" · ");
 }

@@ -5,9 +5,11 @@ import { Keyboard } from "react-native";
 import { DateBadge } from "@/components/dates/date-badge";
 import { Box, Tap } from "@/components/lean/lean";
 import { ItemPath } from "@/components/picker/item-path";
-import { TaskBox } from "@/components/row/task-box";
+import { CHECKBOX_WIDTH } from "@/components/row/row-metrics";
+import { TaskCheckbox } from "@/components/row/task-checkbox";
 import { zoomTo } from "@/core/zoom";
 import { useTree } from "@/hooks/use-tree";
+import { excerpt } from "@/lib/excerpt";
 import { MarkedText } from "./marked-text";
 
 interface ResultRowProps {
@@ -17,29 +19,29 @@ interface ResultRowProps {
 
 export function ResultRow({ item, query }: ResultRowProps) {
   const { t } = useLingui();
-  const text = useTree((tree) => displayText(tree, item));
+  const text = useTree((tree) => displayText(tree, item)) || t`Untitled`;
   const open = () => {
     Keyboard.dismiss();
     zoomTo(item.id);
   };
   return (
-    <Tap
-      testID="result"
-      onPress={open}
-      className="w-full max-w-page flex-row gap-2 self-center rounded-lg px-4 py-2 hover:bg-card active:bg-card"
-    >
-      <Box className="h-6 w-5 items-center justify-center">
+    <Box className="w-full max-w-page flex-row self-center px-2">
+      <Box className="h-10 items-center justify-center" style={{ width: CHECKBOX_WIDTH }}>
         {item.kind === "task" ? (
-          <TaskBox done={item.done} label={item.done ? t`Done task` : t`Open task`} />
+          <TaskCheckbox item={item} text={excerpt(text)} />
         ) : (
-          <Box className="h-1.5 w-1.5 rounded-full bg-outline" />
+          <Box className="mr-2 h-1.5 w-1.5 rounded-full bg-outline" />
         )}
       </Box>
-      <Box className="min-w-0 flex-1 gap-0.5">
-        <MarkedText text={text || t`Untitled`} query={query} />
+      <Tap
+        testID="result"
+        onPress={open}
+        className="-ml-2 min-w-0 flex-1 gap-0.5 rounded-lg p-2 hover:bg-muted active:bg-muted"
+      >
+        <MarkedText text={text} query={query} />
         <ItemPath itemId={item.id} />
         <DateBadge item={item} />
-      </Box>
-    </Tap>
+      </Tap>
+    </Box>
   );
 }
