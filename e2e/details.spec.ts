@@ -53,6 +53,32 @@ test("Move to… leaves out the item's own branch", async ({ account, openDevice
   await expectOutline(account, "box-room(box(box-lid))");
 });
 
+test("the editor stays on the page when its row is moved away, here or on another device", async ({
+  account,
+  openDevice,
+}) => {
+  const ids = await account.seed(sketch("home(a b) away"));
+  const page = await openDevice({ path: `/item/${ids.home}` });
+  await edit(page, "b");
+  await page.keyboard.press("ControlOrMeta+k");
+  await page.getByLabel("Find an item").fill("away");
+  await page.keyboard.press("Enter");
+  await expect(row(page, "a").getByRole("textbox")).toBeFocused();
+  await page.keyboard.type("!");
+  await expectOutline(account, "home(a!) away(b)");
+
+  await account.write([{ id: ids.a, parentId: null, sortKey: "z" }]);
+  await expect(page.getByRole("toolbar")).toBeHidden();
+  await expect(page).toHaveURL(`/item/${ids.home}`);
+});
+
+test("a row's date opens its details", async ({ account, openDevice }) => {
+  await account.seed([{ content: "Rent", dueAt: Date.parse("2027-03-09"), dueDay: "2027-03-09" }]);
+  const page = await openDevice({ ...PHONE, time: "2027-03-09T12:00:00" });
+  await page.getByRole("button", { name: "Due today" }).tap();
+  await expect(page.getByRole("dialog", { name: "Rent" })).toBeVisible();
+});
+
 test("the toast's Undo restores the deleted branch and keeps later edits", async ({
   account,
   openDevice,

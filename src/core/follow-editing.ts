@@ -7,17 +7,12 @@ import { useSheets } from "@/stores/sheet-store";
 import { useZoom } from "@/stores/zoom-store";
 import { type EditedText, editedText, noteSelection, stopEditing } from "./editing";
 import { whileAccountOpen } from "./follow-account";
+import { isOnPage } from "./zoom-visits";
 
 const TYPING_PAUSE_MS = 1000;
 
-function isFoldedAway({ tree, item }: EditedText): boolean {
-  const { zoomId } = useZoom.getState();
-  let node = tree.node(item.id) ?? null;
-  while (node && node.item.id !== zoomId) {
-    node = node.parent;
-    if (node?.item.collapsed && node.item.id !== zoomId) return true;
-  }
-  return false;
+function isOffPage({ tree, item }: EditedText): boolean {
+  return !isOnPage(tree, useZoom.getState().zoomId, item.id);
 }
 
 /** Keeps the selection beside the same words when something else has changed the text. */
@@ -29,7 +24,7 @@ function carrySelection(previous: Item, { spans }: EditedText): void {
 
 /**
  * Calls `show` whenever the editor may have something else to show: once a command has finished,
- * and always before the next key. Editing stops when its row is deleted or folded away.
+ * and always before the next key. Editing stops when its row is deleted, folded away or moved out.
  */
 export function followEditing(show: () => void): () => void {
   let seen: { item: Item; placements: number; structure: number } | null = null;
@@ -40,7 +35,7 @@ export function followEditing(show: () => void): () => void {
     const text = editedText();
     const { placements } = useEditing.getState();
     const structure = text?.tree.structureVersion ?? 0;
-    if (!text || (structure !== seen?.structure && isFoldedAway(text))) stopEditing();
+    if (!text || (structure !== seen?.structure && isOffPage(text))) stopEditing();
     else if (seen?.placements === placements && seen.item.content !== text.item.content) {
       carrySelection(seen.item, text);
     }

@@ -1,27 +1,30 @@
 import { t } from "@lingui/core/macro";
 import { deleteItem, moveTo, restoreItem } from "@nested-list-notes/outline/commands/structure";
+import type { Caret } from "@nested-list-notes/outline/edit";
 import type { ItemId, ParentId } from "@nested-list-notes/outline/model";
-import { rowAbove } from "@nested-list-notes/outline/visible-rows";
+import { hasRow, rowAbove } from "@nested-list-notes/outline/visible-rows";
 import { showToast } from "@/lib/toast";
 import { useZoom } from "@/stores/zoom-store";
-import { currentCaret, stopEditing } from "./editing";
+import { currentCaret, startEditing } from "./editing";
 import { perform } from "./edits";
 import { currentAccount } from "./open-account";
 import { revealItem, zoomTo } from "./zoom";
 
+/** Where a caret in the branch goes when that leaves the page: up a row, so that the keyboard stays. */
+function caretWithout(id: ItemId): Caret | undefined {
+  const { tree } = currentAccount();
+  const editedId = currentCaret()?.itemId;
+  const holdsCaret = editedId !== undefined && tree.contains(id, editedId);
+  const itemId = holdsCaret && rowAbove(tree, useZoom.getState().zoomId, id);
+  return itemId ? { itemId, offset: Number.POSITIVE_INFINITY } : undefined;
+}
+
 /** Deletes an item with all below it, and offers to bring it back. */
 export function deleteBranch(id: ItemId): void {
   const { tree } = currentAccount();
-  const { zoomId } = useZoom.getState();
-  const editedId = currentCaret()?.itemId;
-  // A caret in the branch moves up a row, so that the keyboard stays.
-  const holdsCaret = editedId !== undefined && tree.contains(id, editedId);
-  const holdsZoom = tree.contains(id, zoomId);
-  const above = holdsCaret && !holdsZoom ? rowAbove(tree, zoomId, id) : null;
-  if (holdsCaret && !above) stopEditing();
-  if (holdsZoom) zoomTo(tree.get(id)?.parentId ?? null);
+  if (tree.contains(id, useZoom.getState().zoomId)) zoomTo(tree.get(id)?.parentId ?? null);
 
-  const caret = above ? { itemId: above, offset: Number.POSITIVE_INFINITY } : undefined;
+  const caret = caretWithout(id);
   const deleted = perform((context) => {
     const edit = deleteItem(context, id);
     return edit && { ...edit, caret };
@@ -34,7 +37,8 @@ export function deleteBranch(id: ItemId): void {
 
 /** Makes an item the last child of a parent that may be out of sight, and says so. */
 export function moveBranch(id: ItemId, parentId: ParentId): void {
-  if (perform((context) => moveTo(context, id, parentId))) {
-    showToast({ text: t`Item moved`, action: { label: t`Show`, run: () => revealItem(id) } });
-  }
+  const caret = caretWithout(id);
+  if (!perform((context) => moveTo(context, id, parentId))) return;
+  if (caret && !hasRow(currentAccount().tree, useZoom.getState().zoomId, id)) startEditing(caret);
+  showToast({ text: t`Item moved`, action: { label: t`Show`, run: () => revealItem(id) } });
 }

@@ -17,6 +17,7 @@ interface RowNotesProps {
 
 /** The line under an item's text. Most items have none. */
 export function RowNotes({ item, backlinks = 0 }: RowNotesProps) {
+  const openDetails = () => openSheet({ name: "details", itemId: item.id });
   return (
     <Box className="flex-row flex-wrap items-center gap-x-1.5 pb-1.5">
       {item.conflictCopy ? (
@@ -24,12 +25,19 @@ export function RowNotes({ item, backlinks = 0 }: RowNotesProps) {
           {t`Conflict copy`}
         </Words>
       ) : null}
-      {hasDates(item) ? <DateBadge item={item} /> : null}
+      {hasDates(item) ? (
+        <Tap
+          className="min-h-6 max-w-full justify-center rounded-sm active:opacity-60"
+          onPress={openDetails}
+        >
+          <DateBadge item={item} />
+        </Tap>
+      ) : null}
       {backlinks > 0 ? (
         <Tap
           label={t`${plural(backlinks, { one: "# backlink", other: "# backlinks" })}`}
           className="min-h-6 flex-row items-center gap-1 rounded-full px-1 active:opacity-60"
-          onPress={() => openSheet({ name: "details", itemId: item.id })}
+          onPress={openDetails}
         >
           <Icon icon={CornerDownLeft} size={13} />
           <Words className="font-medium font-sans text-muted-foreground text-xs">{backlinks}</Words>
