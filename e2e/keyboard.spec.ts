@@ -2,6 +2,7 @@ import { PASSWORD } from "./support/account";
 import { expect, test } from "./support/fixtures";
 import { expectOutline } from "./support/organising";
 import { button, field, shown, tab } from "./support/page";
+import { row, sheet, siblings } from "./support/zoom";
 
 // No test here clicks, or puts the focus anywhere but by a key.
 
@@ -84,12 +85,66 @@ test("after a delete from Details, the focus is on the row above", async ({
 }) => {
   await account.seed(["a", "b", "c"]);
   const page = await openDevice();
+  await tabTo(row(page, "a"));
   for (const text of ["b", "c"]) {
+    await press(page, "ArrowDown");
     await activate(button(page, `Details of ${text}`));
     await activate(button(page, "Delete"));
     await expect(button(page, "Details of a")).toBeFocused();
   }
   await expectOutline(account, "a");
+});
+
+test("Tab leaves a long outline after one row's controls, in both directions", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(siblings(200));
+  const page = await openDevice();
+  await tabTo(row(page, "row 1"));
+  await press(page, "ArrowDown", "ArrowDown", "Shift+Tab");
+  await expect(button(page, "Page menu")).toBeFocused();
+  await press(page, "Tab", "ArrowDown", "ArrowDown", "Tab", "Tab");
+  await expect(button(page, "Details of row 3")).toBeFocused();
+  await press(page, "Tab");
+  await expect(button(page, "Add item")).toBeFocused();
+});
+
+test("a sheet with a field, also one that took another's place, gives the focus back", async ({
+  account,
+  openDevice,
+}) => {
+  await account.seed(["a", "b"]);
+  const page = await openDevice();
+  await tabTo(row(page, "a"));
+  await press(page, "ArrowDown", "ControlOrMeta+j");
+  await expect(field(page, "Find an item")).toBeFocused();
+  await press(page, "Escape");
+  await expect(row(page, "b")).toBeFocused();
+
+  await activate(button(page, "Details of b"));
+  await activate(button(sheet(page), "Move to…"));
+  await expect(field(page, "Find an item")).toBeFocused();
+  await press(page, "Escape");
+  await expect(button(page, "Details of b")).toBeFocused();
+});
+
+test("Tab goes through search results in order, past the edge of the view", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(siblings(60));
+  const page = await openDevice({ path: "/search" });
+  await expect(page).toHaveTitle("Search – Nested List Notes");
+  await tabTo(page.getByRole("searchbox"));
+  await page.keyboard.type("row");
+  const result = (number) => button(page, new RegExp(`^row ${number} `));
+  await tabTo(result(1));
+  for (let number = 2; number <= 40; number++) {
+    await expect(result(number)).toBeAttached();
+    await press(page, "Tab");
+    await expect(result(number)).toBeFocused();
+  }
 });
 
 test("saved searches are reordered, renamed and run", async ({ account, openDevice }) => {

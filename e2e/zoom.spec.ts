@@ -254,8 +254,38 @@ test("the focus follows a zoom to the title, and back to the row that it came fr
   const page = await openDevice();
   await byKey(bullet(page, "level-2"));
   await expect(title(page)).toBeFocused();
+  await page.keyboard.press("ArrowDown");
+  await expect(row(page, "level-3")).toBeFocused();
+  await page.keyboard.press("ArrowUp");
+  await expect(title(page)).toBeFocused();
   await page.keyboard.press("Control+,");
   await expect(row(page, "level-2")).toBeFocused();
+});
+
+test("on a phone, the current crumb gives way before its short parent", async ({
+  account,
+  openDevice,
+}) => {
+  const texts = ["Kitchen renovation", "Design", "Cabinets"];
+  await account.write(chain(3).map((item, index) => ({ ...item, content: texts[index] })));
+  const page = await openDevice({ ...PHONE, path: "/item/level-3" });
+  const isWhole = (label) => label.scrollWidth <= label.clientWidth;
+  await expect.poll(() => crumb(page, "Design").locator("span").evaluate(isWhole)).toBe(true);
+});
+
+test("a long level is filtered by the words that its items show", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write([...chain(1), ...siblings(30, "level-1")]);
+  await account.write([
+    { id: "row-3", content: "Café" },
+    { id: "row-4", content: 'At the <a data-ref="row-3"></a>' },
+  ]);
+  const page = await openDevice({ path: "/item/row-30" });
+  await crumb(page, "Items at depth 2").click();
+  await sheet(page).getByLabel("Filter").fill("CAFE");
+  await expect(sheet(page).getByRole("button")).toHaveText(["", "Café", "At the Café"]);
 });
 
 test("a collapsed item shows its children and stays collapsed, and + adds to it", async ({

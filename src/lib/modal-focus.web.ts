@@ -1,18 +1,34 @@
 import type { View } from "react-native";
 
+declare global {
+  interface Window {
+    CloseWatcher?: new () => EventTarget & { destroy(): void };
+  }
+}
+
 const FOCUSABLE = 'input:enabled, textarea:enabled, button:enabled, a[href], [tabindex="0"]';
 const open: HTMLElement[] = [];
+let lastWaysBack: ReturnType<typeof waysBackTo> = [];
+
+/** A sheet that takes another's place inherits its opener. */
+export function noteOpener(): void {
+  const opener = document.activeElement as HTMLElement;
+  if (!open.some((sheet) => sheet.contains(opener))) lastWaysBack = waysBackTo(opener);
+}
 
 export function holdFocus(view: View | null, dismiss: () => void): () => void {
   const sheet = view as unknown as HTMLElement;
-  const opener = document.activeElement as HTMLElement;
-  const waysBack = waysBackTo(opener);
+  const waysBack = lastWaysBack;
   open.push(sheet);
-  if (!sheet.contains(opener)) sheet.focus({ preventScroll: true });
+  if (!sheet.contains(document.activeElement)) sheet.focus({ preventScroll: true });
+  // Has Android's back gesture close the sheet, and not leave the page. Safari has neither.
+  const backGesture = window.CloseWatcher && new window.CloseWatcher();
+  backGesture?.addEventListener("close", dismiss);
 
   const onKey = (event: KeyboardEvent) => {
     if (open.at(-1) !== sheet || event.isComposing) return;
     if (event.key === "Escape") {
+      event.preventDefault();
       event.stopPropagation();
       dismiss();
     } else if (event.key === "Tab") {
@@ -23,6 +39,7 @@ export function holdFocus(view: View | null, dismiss: () => void): () => void {
 
   return () => {
     window.removeEventListener("keydown", onKey, true);
+    backGesture?.destroy();
     open.splice(open.indexOf(sheet), 1);
     queueMicrotask(() => {
       for (const { stop, itemId } of waysBack) {

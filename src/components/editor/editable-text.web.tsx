@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { MouseEvent } from "react";
 import { RichText } from "@/components/row/rich-text";
+import { onRowKey } from "@/components/row/row-keys";
 import { startEditing } from "@/core/editing";
 import { hasMouse } from "@/lib/pointer";
 import { useEditing } from "@/stores/editing-store";
@@ -45,11 +46,7 @@ export function EditableText({ item, variant }: EditableTextProps) {
       className={`${looks} ${padding}`}
       onClick={edit}
       tabIndex={isTitle ? 0 : undefined}
-      onKeyDown={(event) => {
-        if (event.key !== "Enter" || event.target !== event.currentTarget) return;
-        event.preventDefault();
-        startEditing({ itemId, offset: Infinity });
-      }}
+      onKeyDown={isTitle ? (event) => onRowKey(event, itemId) : undefined}
     >
       {isTitle && item.content === "" ? (
         <span className="text-muted-foreground">{t`Untitled`}</span>

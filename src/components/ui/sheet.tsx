@@ -2,11 +2,11 @@ import BottomSheet from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
+import { type ReactNode, useEffectEvent, useId, useLayoutEffect, useRef, useState } from "react";
 import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { holdFocus } from "@/lib/modal-focus";
+import { holdFocus, noteOpener } from "@/lib/modal-focus";
 import { hideToast } from "@/lib/toast";
 import { useSheets } from "@/stores/sheet-store";
 import { IconButton } from "./icon-button";
@@ -27,6 +27,7 @@ interface SheetProps {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet(props: SheetProps) {
+  useState(noteOpener);
   return (
     <Portal name={useId()}>
       <SheetLayer {...props} />
