@@ -51,7 +51,7 @@ async function edit(...contents) {
       <EditorScrollView>
         {keys.map((key, id) => (
           <Profiler key={key} id={`${id}`} onRender={(name) => drawn?.add(name)}>
-            <OutlineRow itemId={`${id}`} depth={0} indentLevel={0} />
+            <OutlineRow itemId={`${id}`} depth={0} deepest={4} />
           </Profiler>
         ))}
       </EditorScrollView>

@@ -95,7 +95,5 @@ interface ListRowProps extends Pick<Row, "id" | "depth"> {
 
 function ListRow({ id, depth, deepest }: ListRowProps) {
   const marked = useMark((state) => state.markId === id);
-  return (
-    <OutlineRow itemId={id} depth={depth} indentLevel={Math.min(depth, deepest)} marked={marked} />
-  );
+  return <OutlineRow itemId={id} depth={depth} deepest={deepest} marked={marked} />;
 }

@@ -13,7 +13,7 @@ import { Bullet, Chevron, RowMenu } from "./row-buttons";
 import { hasNotes, RowNotes } from "./row-notes";
 import { TaskCheckbox } from "./task-checkbox";
 
-/** Says how deep a row is once the screen has no room to indent it further. */
+/** Says how deep a row is once the screen has no room to indent it, or its children, further. */
 function LevelNumber({ level }: { level: number }) {
   return (
     <Words
@@ -38,13 +38,14 @@ interface OutlineRowProps {
   itemId: ItemId;
   /** 0 for the top rows of the view. */
   depth: number;
-  indentLevel: number;
+  /** The depth past which the screen has no room to indent. */
+  deepest: number;
   /** Picks the row out, as the one that the user has just come from. */
   marked?: boolean;
 }
 
 export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
-  const { itemId, depth, indentLevel, marked } = props;
+  const { itemId, depth, deepest, marked } = props;
   const read = useTree(useShallow((tree) => readRow(tree, itemId)));
   const shift = useDrag(({ shifted }) => (shifted?.itemId === itemId ? shifted.x : 0));
   if (!read) return null;
@@ -60,11 +61,11 @@ export const OutlineRow = memo(function OutlineRow(props: OutlineRowProps) {
       label={text}
       level={level}
       expanded={expanded}
-      indentLevel={indentLevel}
+      indentLevel={Math.min(depth, deepest)}
       shift={shift}
       className={`flex-row items-start rounded-lg ${marked ? "bg-accent-soft" : ""}`}
     >
-      {depth > indentLevel ? <LevelNumber level={level} /> : null}
+      {(expanded ? depth + 1 : depth) > deepest ? <LevelNumber level={level} /> : null}
       {hasMouse ? chevron : null}
       <Bullet itemId={itemId} text={text} folded={folded} />
       {item.kind === "task" ? <TaskCheckbox item={item} text={text} /> : null}
