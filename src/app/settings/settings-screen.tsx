@@ -23,8 +23,8 @@ export function SettingsScreen() {
       <AccountCard />
       <ThemeSection />
       <NotificationSection />
-      <WidgetPreview />
       <TransferSection />
+      <WidgetPreview />
       <Card label={t`More`}>
         <CardRow
           icon={Keyboard}

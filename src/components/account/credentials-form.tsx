@@ -24,17 +24,20 @@ export function CredentialsForm({ email, offersSignUp }: CredentialsFormProps) {
   const { navigate } = useNavigation();
   const form = useForm({ email, password: "" });
   const [mode, setMode] = useState<Mode>("signin");
+  const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
 
   function send(wanted: Mode) {
     if (form.busy) return;
     setMode(wanted);
     // With no password typed yet, the other button only says which of the two is wanted.
-    if (wanted !== mode && !form.values.password) form.clearFaults();
-    else
-      form.submit(wanted === "signup" ? signUpSchema : signInSchema, (body) =>
-        signInBy(wanted, body),
-      );
+    if (wanted !== mode && !form.values.password) {
+      form.clearFaults();
+      (form.values.email ? passwordInput : emailInput).current?.focus();
+      return;
+    }
+    const schema = wanted === "signup" ? signUpSchema : signInSchema;
+    form.submit(schema, (body) => signInBy(wanted, body));
   }
 
   function startReset() {
@@ -54,6 +57,7 @@ export function CredentialsForm({ email, offersSignUp }: CredentialsFormProps) {
   return (
     <View className="gap-4">
       <EmailField
+        ref={emailInput}
         label={t`E-mail`}
         autoComplete="username"
         returnKeyType="next"

@@ -2,11 +2,12 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { hideToast, type ToastMessage } from "@/lib/toast";
+import { useZoom } from "@/stores/zoom-store";
 import { useKeyboardHeight } from "./keyboard";
 import { Text } from "./text";
 
-/** Above the tab bar and the floating button. */
-const CLEARANCE = 140;
+/** Above the tab bar, and on the outline above its floating buttons too. */
+const CLEARANCE = { outline: 140, elsewhere: 64 };
 /** Above the toolbar that rides on the keyboard. */
 const KEYBOARD_CLEARANCE = 56;
 
@@ -46,6 +47,7 @@ const config: ToastConfig = {
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const clearance = useZoom(({ viewport }) => CLEARANCE[viewport ? "outline" : "elsewhere"]);
   return (
     <Toast
       config={config}
@@ -53,7 +55,7 @@ export function ToastHost() {
       position="bottom"
       // The library avoids the keyboard only on iOS, and knows nothing of the toolbar.
       avoidKeyboard={false}
-      bottomOffset={Math.max(bottom + CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE)}
+      bottomOffset={Math.max(bottom + clearance, keyboardHeight + KEYBOARD_CLEARANCE)}
       swipeable={false}
     />
   );
