@@ -2,7 +2,7 @@ import { MemoryStorage, openTestReplica } from "@nested-list-notes/sync/testing"
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { create, edit } from "../../sync/test/support/scripted-server";
 import { startWorld } from "./simulation/simulation";
-import { call } from "./support/device";
+import { call, Device } from "./support/device";
 
 const TOO_LONG = "x".repeat(100_001);
 
@@ -138,7 +138,71 @@ test("text for an item or parent that the server lacks is retried under Root", a
   expect(shown(b)).toEqual(["> orphan", "> typed", "> x", "> y"]);
 });
 
+test.each([
+  ["overwritten", { content: "remote" }, ["> remote"]],
+  ["erased", { deleted: true }, []],
+])("a retried text for an %s item spares what was typed in its copy", async (_, fields, kept) => {
+  const late = new Device(world.server, world.token);
+  await late.pull();
+  const [first, retried] = [
+    late.change("x", { content: "first" }, 1),
+    late.change("x", { content: "retried" }, 3),
+  ];
+  a.write([edit("x", fields)]);
+  await sync(a);
+  if (fields.deleted) await late.call("POST", "/items/erase", { ids: ["x"] });
+
+  const [{ itemId: copyId }] = await late.push([first]);
+  await late.pull();
+  await late.edit(copyId, { content: "first, and more" }, 2);
+  await late.push([retried]);
+  await sync(a);
+  expect(shown(a)).toEqual(["> first, and more", ...kept, "> retried", "> y"]);
+});
+
 describe("after a restore from an older backup", () => {
+  /** A device with a branch that the backup lacks, whose top is refused until `retry`. */
+  async function openRefusedDevice() {
+    let isRefusing = false;
+    const request = async (config) => {
+      const refused = isRefusing && config.data?.changes.find(({ entityId }) => entityId === "new");
+      return refused ? { status: 422, data: { changeId: refused.id } } : world.http.request(config);
+    };
+    const device = await openDevice({ http: { request } });
+    const backup = await world.backUp();
+    device.write([create("new"), create("child", "new")]);
+    await sync(device);
+    await world.restore(backup);
+    isRefusing = true;
+    const retry = () => {
+      isRefusing = false;
+      device.retrySetAside();
+    };
+    return { device, retry };
+  }
+
+  test("a child waits for its refused parent, so that one retry brings back both", async () => {
+    const { device, retry } = await openRefusedDevice();
+    const stop = device.subscribe(() => {
+      if (device.status.setAside === 0) return;
+      stop();
+      retry();
+    });
+    await sync(device);
+    expect(device.status.state).toBe("synced");
+    expect(shown(device)).toEqual(["> new", "> x", "> y", "new > child"]);
+  });
+
+  test("refused rows outlast a second restore", async () => {
+    const { device, retry } = await openRefusedDevice();
+    await sync(device);
+    await world.restore(await world.backUp());
+    await sync(device);
+    retry();
+    await sync(device, a);
+    expect(shown(a)).toEqual(["> new", "> x", "> y", "new > child"]);
+  });
+
   test("the devices bring back what it lacked, and deletes stay", async () => {
     const backup = await world.backUp();
     world.clock.now += 1000;

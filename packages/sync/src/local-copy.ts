@@ -22,6 +22,10 @@ function timeAfter(seen: Versioned | null | undefined, now: number): number {
   return Math.max(now, (seen?.updatedAt ?? 0) + 1);
 }
 
+function versionOf({ entity, entityId, payload }: DatedChange): string {
+  return `${entity}/${entityId}/${payload.updatedAt}`;
+}
+
 /** An account's outline on this device: what was pulled, and the changes that lie over it. */
 export class LocalCopy {
   readonly store: DeviceStore;
@@ -98,9 +102,12 @@ export class LocalCopy {
     const stamp = Math.min(restoredStamp, this.checkpoint.cursor);
     const now = this.environment.now();
     const lost = rowsAfter(stamp, this.overlay, this.store.rows.extras, this.queue.changes);
+    const remade = new Set(lost.map(versionOf));
+    // A row that was refused after an earlier restore is held nowhere but in the queue.
+    const isRemade = (change: PendingChange) => change.recovered && remade.has(versionOf(change));
     this.queue.requeue(
       lost.map((change) => ({ ...change, ...this.pending(change, stamp, now), recovered: true })),
-      (change) => (change.recovered ? null : { ...change, base: Math.min(change.base, stamp) }),
+      (change) => (isRemade(change) ? null : { ...change, base: Math.min(change.base, stamp) }),
     );
     this.advance({ epoch, cursor: stamp, refill: true });
   }
@@ -108,6 +115,8 @@ export class LocalCopy {
   retrySetAside(): void {
     const now = this.environment.now();
     const placed = new Set<string>();
+    // Recovered rows are not shown, but the server will have them before their children.
+    const recovered = new Set<string>();
     const changes = withLatestValues(this.queue.takeSetAside()).map((change) => {
       const retried = { ...change, id: this.nextChangeId() };
       if (retried.entity !== "item") return retried;
@@ -117,9 +126,10 @@ export class LocalCopy {
       const payload = { ...retried.payload, updatedAt: timeAfter(pulled, now) };
       // Text whose item or parent the server lacks goes where it is shown: under Root.
       const hasNoPlace = payload.parentId
-        ? !this.overlay.item(payload.parentId)
+        ? !this.overlay.item(payload.parentId) && !recovered.has(payload.parentId)
         : !pulled && !placed.has(id) && payload.content !== undefined;
       placed.add(id);
+      if (retried.recovered) recovered.add(id);
       const sortKey = payload.sortKey ?? this.overlay.item(id)?.sortKey;
       return {
         ...retried,

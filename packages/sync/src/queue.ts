@@ -18,6 +18,8 @@ export class Queue {
   private aside: Entry[] = [];
   /** The fields that set-aside changes write, by entity. */
   private readonly blocked = new Map<string, Set<string>>();
+  /** The records whose recovered row is set aside. */
+  private readonly unrecovered = new Set<string>();
   /** Entries up to this one may have reached the server, so they are never altered. */
   private sent: number;
 
@@ -105,8 +107,7 @@ export class Queue {
   /** Removes the set-aside changes and returns them. */
   takeSetAside(): PendingChange[] {
     const taken = new Set(this.aside);
-    this.aside = [];
-    this.blocked.clear();
+    this.unblockAll();
     this.store.journal.remove((entry) => taken.has(entry));
     this.store.journalLane.request();
     return [...taken].map((entry) => entry.change);
@@ -124,7 +125,8 @@ export class Queue {
       if (change) entries.push({ ...entry, seq: ++journal.lastSeq, change });
     }
     this.flowing = entries.filter((entry) => !entry.refusal);
-    this.aside = entries.filter((entry) => entry.refusal);
+    this.unblockAll();
+    for (const entry of entries) if (entry.refusal) this.block(entry);
     this.next = 0;
     this.sent = journal.lastSeq;
     journal.append(entries);
@@ -158,7 +160,7 @@ export class Queue {
   private refusalBefore(change: PendingChange): string | undefined {
     const fields = this.blocked.get(subjectOf(change));
     const isUnborn = (id: string | null | undefined) =>
-      Boolean(id && this.blocked.get(`item/${id}`)?.has("sortKey") && this.isUnpulled(id));
+      Boolean(id && this.blocked.get(`item/${id}`)?.has("sortKey") && this.mayBeMissing(id));
     const depends =
       Object.keys(change.payload).some((field) => field !== "updatedAt" && fields?.has(field)) ||
       (change.entity === "savedSearch" && fields !== undefined) ||
@@ -167,11 +169,23 @@ export class Queue {
     return depends ? this.aside.at(-1)?.refusal : undefined;
   }
 
+  /** A restored server may lack even an item that was pulled from it. */
+  private mayBeMissing(itemId: string): boolean {
+    return this.unrecovered.has(`item/${itemId}`) || this.isUnpulled(itemId);
+  }
+
+  private unblockAll(): void {
+    this.aside = [];
+    this.blocked.clear();
+    this.unrecovered.clear();
+  }
+
   private block(entry: Entry): void {
     this.aside.push(entry);
     const subject = subjectOf(entry.change);
     const fields = this.blocked.get(subject) ?? new Set();
     for (const field of Object.keys(entry.change.payload)) fields.add(field);
     this.blocked.set(subject, fields);
+    if (entry.change.recovered) this.unrecovered.add(subject);
   }
 }

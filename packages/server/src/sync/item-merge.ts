@@ -25,6 +25,11 @@ function isBuried({ recovered, live }: Write): boolean {
   return Boolean(recovered && !live);
 }
 
+/** A retried change keeps its old base, so it can come after its device has typed in the copy. */
+function wasTypedIn({ versions }: ItemEntry): boolean {
+  return versions.text?.stamp !== versions.copied?.stamp;
+}
+
 /** Merges one push's item changes into the tree, repairing whatever would lose work. */
 export class ItemMerge {
   private readonly found = new Map<string, Notice>();
@@ -122,10 +127,9 @@ export class ItemMerge {
   /** A text that loses goes to the item's copy, by this same rule. */
   private async mergeText(item: ItemEntry, content: string, write: Write): Promise<void> {
     let target = item;
-    while (
-      target.fields.erased ||
-      (target.fields.content !== content && !wins(write, target.versions.text))
-    ) {
+    const givesWay = () =>
+      wins(write, target.versions.text) && (target === item || !wasTypedIn(target));
+    while (target.fields.erased || (target.fields.content !== content && !givesWay())) {
       if (content === "") return;
       const copyId = copyIdFor(target.id, write);
       await this.tree.load([copyId]);
@@ -141,6 +145,7 @@ export class ItemMerge {
     }
     mergeGroup(target, "text", ITEM_GROUPS.text, { content }, write);
     if (target !== item) {
+      target.versions.copied = write;
       this.tree.put(target, write.stamp);
       this.revive(target.id, write);
     } else if (item.fields.content !== before && !write.recovered) {
@@ -159,10 +164,8 @@ export class ItemMerge {
       sortKey: `${sortKey}1`,
       conflictCopy: !erased,
     });
-    copy.versions = {
-      text: { ...typed, stamp: write.stamp },
-      position: byServer(typed, write.stamp),
-    };
+    const text = { ...typed, stamp: write.stamp };
+    copy.versions = { text, copied: text, position: byServer(typed, write.stamp) };
     this.tree.put(copy, write.stamp);
     this.notify(erased ? "rescued" : "conflictCopy", id);
     this.revive(id, write);
