@@ -10,6 +10,8 @@ import { SavedScreen } from "./saved-screen";
 import { SearchScreen } from "./search-screen";
 import { TagsScreen } from "./tags-screen";
 
+jest.mock("@/lib/notifications", () => require("../../../test/support/local-notifications"));
+
 const press = (name, role = "button") => userEvent.press(screen.getByRole(role, { name }));
 const item = (id, content, parentId = null) => ({
   entity: "item",
