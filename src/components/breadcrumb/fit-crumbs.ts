@@ -1,5 +1,5 @@
 export const SEPARATOR_WIDTH = 24;
-export const MORE_WIDTH = 28;
+export const MORE_WIDTH = 24;
 /** Text in the header grows with the system's size up to this. */
 export const MAX_FONT_SCALE = 1.5;
 
