@@ -64,6 +64,7 @@ export class LocalCopy {
         this.checkpoint.cursor,
         now,
       );
+      if (made.entity === "item" && made.payload.deleted) this.spareHiddenText(made);
       this.overlay.lay(made);
       return made;
     });
@@ -143,6 +144,18 @@ export class LocalCopy {
   discardSetAside(): void {
     this.queue.takeSetAside();
     this.layQueue(new Map(), false);
+  }
+
+  /** Has the server ignore a delete whose branch holds text that this device could not show. */
+  private spareHiddenText(deletion: PendingChange): void {
+    if (this.store.isSuccessor && this.checkpoint.syncedAt === null) deletion.unseen = true;
+    // A refused change lies over whatever has been pulled for its item since.
+    for (const { change } of this.queue.setAside) {
+      const sawLess = change.base < deletion.base || (change.unseen && !deletion.unseen);
+      if (!sawLess || !this.outline.tree.contains(deletion.entityId, change.entityId)) continue;
+      deletion.base = Math.min(deletion.base, change.base);
+      if (change.unseen) deletion.unseen = true;
+    }
   }
 
   private layQueue(rows: PulledRows, hasNewExtras: boolean): void {

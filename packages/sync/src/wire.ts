@@ -20,7 +20,10 @@ export type PendingChange = Change & {
   recovered?: boolean;
   /** With `recovered`: neither the item nor an ancestor is deleted on the device. */
   live?: boolean;
-  /** With `recovered`: it was pulled after the base of a change that the device still holds. */
+  /**
+   * With `recovered`: it was pulled after the base of a change that the device still holds.
+   * On a delete: the device could not show all that it wrote itself after `base`.
+   */
   unseen?: boolean;
 };
 

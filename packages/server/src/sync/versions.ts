@@ -28,7 +28,9 @@ export function wins(write: Write, stored?: Pick<Version, "updatedAt" | "deviceI
 }
 
 export function isUnseen(stored: Version | undefined, write: Write): boolean {
-  return stored !== undefined && stored.stamp > write.base && stored.writer !== write.deviceId;
+  if (!stored || stored.stamp <= write.base) return false;
+  // A device that has lost its copy has not seen even its own writing.
+  return stored.writer !== write.deviceId || (write.writer === null && !write.recovered);
 }
 
 /** Sets those of a group's `names` that the payload holds, if the write wins. */

@@ -49,7 +49,11 @@ export class DeviceStore {
     () => this.events.emit(),
   );
 
-  private constructor(storage: Storage) {
+  private constructor(
+    storage: Storage,
+    /** It took the place of a damaged or cleared one, and goes on under the same device id. */
+    readonly isSuccessor: boolean,
+  ) {
     this.journal = new Journal(storage);
     this.rows = new RowStore(storage);
   }
@@ -62,7 +66,7 @@ export class DeviceStore {
     if (generation === 0) return DeviceStore.begin(storage, 1, newId());
 
     const prefix = `${generation}/`;
-    const store = new DeviceStore(within(storage, prefix));
+    const store = new DeviceStore(within(storage, prefix), generation > 1);
     try {
       const [items] = await Promise.all([store.rows.load(), store.journal.load()]);
       const used = new Set([...store.rows.keys, ...store.journal.keys].map((key) => prefix + key));
@@ -104,7 +108,7 @@ export class DeviceStore {
       setMany: async (entries) =>
         first ? void Object.assign(first, entries) : storage.setMany(entries),
     };
-    const store = new DeviceStore(within(deferring, `${generation}/`));
+    const store = new DeviceStore(within(deferring, `${generation}/`), generation > 1);
     store.journal.deviceId = deviceId;
     if (generation > 1) await store.journal.salvage(within(storage, `${generation - 1}/`));
     await store.rows.save(() => store.journal.save());
