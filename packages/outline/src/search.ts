@@ -70,7 +70,7 @@ export function searchItems(
   const words = queryWords(criteria.query ?? "");
   const matches = matcherOf(criteria.query ?? "");
   const found: Item[] = [];
-  for (const block of limit > 0 ? blocksOf(tree, scope) : []) {
+  for (const block of blocksOf(tree, scope)) {
     if (!words.every((word) => block.text().includes(word))) continue;
     const texts = words.length > 0 ? block.textOfEach() : [];
     for (const [index, item] of block.items.entries()) {

@@ -5,6 +5,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useLayoutEffect, useRef, useState } from "react";
+import { View } from "react-native";
 import { Box } from "@/components/lean/lean";
 import { QuickList } from "@/components/lean/quick-list";
 import { Button } from "@/components/ui/button";
@@ -29,7 +30,7 @@ export function SearchResults({ onSave }: SearchResultsProps) {
   const [grown, setGrown] = useState<{ criteria: SearchCriteria; size: number }>();
   const isBlank = describeSearch(criteria) === "";
   const size = grown?.criteria === criteria ? grown.size : FIRST_WINDOW;
-  const results = useSearchResults(criteria, withinId, isBlank ? 0 : size);
+  const results = useSearchResults(criteria, withinId, size);
   const list = useRef<FlashListRef<Item>>(null);
   const count = results.length;
 
@@ -40,40 +41,42 @@ export function SearchResults({ onSave }: SearchResultsProps) {
     }
   }, [criteria, withinId]);
 
-  const empty = isBlank ? (
-    <EmptyState
-      icon={Search}
-      title={t`Find any item`}
-      help={t`Type a few words, put a phrase in quotes, or use the filters.`}
-    />
-  ) : (
-    <EmptyState
-      icon={SearchX}
-      title={t`Nothing found`}
-      help={t`Try fewer words, or take a filter off.`}
-    />
-  );
-
+  // Under the hint, unseen rows stand ready for the first key: refilling them is quicker than mounting.
   return (
-    <>
-      <Box
-        className={`w-full max-w-page flex-row items-center justify-between self-center pr-1 pl-5 ${isBlank ? "hidden" : ""}`}
-      >
-        <Text role="status" variant="small" tone="muted">
-          {count === size
-            ? t`${count}+ results`
-            : plural(count, { one: "# result", other: "# results" })}
-        </Text>
-        <Button variant="quiet" label={t`Save search`} onPress={onSave} />
+    <View className="flex-1">
+      <View aria-hidden={isBlank} className={`flex-1 ${isBlank ? "opacity-0 web:invisible" : ""}`}>
+        <Box className="w-full max-w-page flex-row items-center justify-between self-center pr-1 pl-5">
+          <Text role="status" variant="small" tone="muted">
+            {count === size
+              ? t`${count}+ results`
+              : plural(count, { one: "# result", other: "# results" })}
+          </Text>
+          <Button variant="quiet" label={t`Save search`} onPress={onSave} />
+        </Box>
+        <QuickList
+          ref={list}
+          data={results}
+          renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
+          ListEmptyComponent={
+            isBlank ? null : (
+              <EmptyState
+                icon={SearchX}
+                title={t`Nothing found`}
+                help={t`Try fewer words, or take a filter off.`}
+              />
+            )
+          }
+          onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
+          onEndReachedThreshold={2}
+        />
+      </View>
+      <Box className={isBlank ? "absolute inset-0 bg-background" : "hidden"}>
+        <EmptyState
+          icon={Search}
+          title={t`Find any item`}
+          help={t`Type a few words, put a phrase in quotes, or use the filters.`}
+        />
       </Box>
-      <QuickList
-        ref={list}
-        data={results}
-        renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
-        ListEmptyComponent={empty}
-        onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
-        onEndReachedThreshold={2}
-      />
-    </>
+    </View>
   );
 }
