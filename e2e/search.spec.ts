@@ -125,6 +125,26 @@ test("a search can be held to the zoomed branch, and scrolls to its last result"
   await expect(page.getByText("250 results")).toBeVisible();
 });
 
+test("a page over the tabs leaves only a screenful of results mounted", async ({
+  account,
+  openDevice,
+}) => {
+  await account.seed(Array.from({ length: 500 }, (_, index) => `Book ${index}`));
+  const page = await openDevice({ path: "/search" });
+  await page.getByRole("searchbox").fill("book");
+  for (const [tabName, opener] of [
+    ["Search", "Tags"],
+    ["Settings", /^Account, /],
+  ]) {
+    await tab(page, tabName).click();
+    await button(page, opener).click();
+    await button(page, "Back").click();
+    await tab(page, "Search").click();
+    await expect(results(page).first()).toContainText("Book 0");
+    expect(await page.getByTestId("result").count()).toBeLessThan(30);
+  }
+});
+
 test("filters narrow the results, and tags have counts and a colour that syncs", async ({
   account,
   openDevice,

@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
 import { useSearchResults } from "@/hooks/use-search-results";
+import { useTabsHidden } from "@/hooks/use-tabs-hidden";
 import { useSearch } from "@/stores/search-store";
 import { describeSearch } from "./active-filters";
 import { ResultRow } from "./result-row";
@@ -33,6 +34,7 @@ export function SearchResults({ onSave }: SearchResultsProps) {
   const results = useSearchResults(criteria, withinId, size);
   const list = useRef<FlashListRef<Item>>(null);
   const count = results.length;
+  const isHidden = useTabsHidden();
 
   // Each new search starts at the top.
   useLayoutEffect(() => {
@@ -53,22 +55,24 @@ export function SearchResults({ onSave }: SearchResultsProps) {
           </Text>
           <Button variant="quiet" label={t`Save search`} onPress={onSave} />
         </Box>
-        <QuickList
-          ref={list}
-          data={results}
-          renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
-          ListEmptyComponent={
-            isBlank ? null : (
-              <EmptyState
-                icon={SearchX}
-                title={t`Nothing found`}
-                help={t`Try fewer words, or take a filter off.`}
-              />
-            )
-          }
-          onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
-          onEndReachedThreshold={2}
-        />
+        {isHidden ? null : (
+          <QuickList
+            ref={list}
+            data={results}
+            renderItem={({ item }) => <ResultRow item={item} query={criteria.query} />}
+            ListEmptyComponent={
+              isBlank ? null : (
+                <EmptyState
+                  icon={SearchX}
+                  title={t`Nothing found`}
+                  help={t`Try fewer words, or take a filter off.`}
+                />
+              )
+            }
+            onEndReached={() => count === size && setGrown({ criteria, size: size * 2 })}
+            onEndReachedThreshold={2}
+          />
+        )}
       </View>
       <Box className={isBlank ? "absolute inset-0 bg-background" : "hidden"}>
         <EmptyState
