@@ -2,8 +2,7 @@ import { expect, expectAccessible, PHONE, test } from "./support/fixtures";
 import { centreOf, finger } from "./support/organising";
 import { button, tab } from "./support/page";
 
-const results = (page) =>
-  page.getByTestId("result").filter({ visible: true }).filter({ visible: true });
+const results = (page) => page.getByTestId("result").filter({ visible: true });
 const savedRows = (page) => page.getByRole("listitem").filter({ has: page.getByTestId("grip") });
 
 async function saveSearch(page, query, name) {

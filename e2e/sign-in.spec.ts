@@ -90,6 +90,8 @@ test("another server can be named, and the token goes only there", async ({
     await signIn(page, account.email);
     await expect(shown(page, "Kept elsewhere")).toBeVisible();
     expect([...tokenOrigins]).toEqual([elsewhere.url]);
+    // A closing server answers 503 without CORS headers, which an open page would log.
+    await page.close();
   } finally {
     await elsewhere.dispose();
   }
