@@ -92,6 +92,21 @@ test("back and forward walk through zooms, tabs and pages, and the Outline tab g
   await expect(breadcrumb(page)).toHaveText("Root");
 });
 
+test("a quick second click on a chip or a tab presses it again", async ({
+  account,
+  openDevice,
+}) => {
+  await account.write(chain(2));
+  const page = await openDevice({ path: "/item/level-1" });
+  // As long as a hand holds the button, which gives the browser time to select the label.
+  const click = { delay: 80 };
+  await tab(page, "Search").click();
+  await page.getByText("Only in “level-1”").dblclick(click);
+  await expect(page.getByRole("checkbox", { name: "Only in “level-1”" })).not.toBeChecked();
+  await tab(page, "Outline").getByText("Outline").dblclick(click);
+  await expect(breadcrumb(page)).toHaveText("Root");
+});
+
 test("back skips deleted items", async ({ account, openDevice }) => {
   await account.seed(["A", "B", "C"].map((id) => ({ id, content: id })));
   const page = await openDevice({ path: "/item/A" });

@@ -55,6 +55,13 @@
       #root {
         display: flex;
       }
+      /* A double click would select the label, and react-native-web drops a press that selects text. */
+      [role="tab"],
+      [role="radio"],
+      [role="checkbox"] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
